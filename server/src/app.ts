@@ -1,0 +1,22 @@
+import compression from 'compression';
+import express, { type Express, type RequestHandler } from 'express';
+import helmet from 'helmet';
+import type { Context } from './context.ts';
+import { NotFoundError } from './errors.ts';
+import { createErrorHandler } from './http/error-handler.ts';
+import { createRequestLog } from './http/request-log.ts';
+import { createRouter } from './http/router.ts';
+import { routes } from './routes.ts';
+
+/** `entryMiddleware` is whatever the entry point mounts in front of the API. */
+export function createApp(context: Context, entryMiddleware: RequestHandler[] = []): Express {
+  const app = express();
+  app.set('trust proxy', context.config.trustedProxyCount);
+  app.use(createRequestLog(context.logger), ...entryMiddleware, helmet(), compression());
+  app.use(createRouter(context, routes));
+  app.use(() => {
+    throw new NotFoundError('Route');
+  });
+  app.use(createErrorHandler(context.logger));
+  return app;
+}

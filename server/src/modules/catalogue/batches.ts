@@ -1,0 +1,42 @@
+import type { Selectable, SelectQueryBuilder } from 'kysely';
+import type { Batches, DB } from '../../database/generated/tables.ts';
+import type { DatabaseScope } from '../../database/transaction.ts';
+import { NotFoundError } from '../../errors.ts';
+import { formatDate, getToday } from '../../formats/calendar.ts';
+
+export type Batch = Selectable<Batches> & {
+  courseCode: string;
+  courseName: string;
+  isCourseActive: boolean;
+};
+
+export function selectBatches(
+  scope: DatabaseScope,
+): SelectQueryBuilder<DB, 'batches' | 'courses', Batch> {
+  return scope.database
+    .selectFrom('batches')
+    .innerJoin('courses', 'courses.id', 'batches.courseId')
+    .selectAll('batches')
+    .select([
+      'courses.code as courseCode',
+      'courses.name as courseName',
+      'courses.active as isCourseActive',
+    ]);
+}
+
+export function getBatch(scope: DatabaseScope, batchId: string): Promise<Batch> {
+  return selectBatches(scope)
+    .where('batches.id', '=', batchId)
+    .executeTakeFirstOrThrow(() => new NotFoundError('Batch'));
+}
+
+/** Whether students can book online, leaving aside whether a seat is free. */
+export function isOpenForBooking(scope: DatabaseScope, batch: Batch): boolean {
+  const isListed = batch.status === 'open' || batch.status === 'full';
+  return isListed && batch.isCourseActive && batch.startDate > getToday(scope.clock);
+}
+
+/** For example, `BST batch of 1 Mar 2027`. */
+export function formatBatchName(batch: Pick<Batch, 'courseCode' | 'startDate'>): string {
+  return `${batch.courseCode} batch of ${formatDate(batch.startDate)}`;
+}

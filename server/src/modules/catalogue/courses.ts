@@ -1,0 +1,95 @@
+import type { CourseRelationKind } from '../../database/generated/tables.ts';
+import type { DatabaseScope } from '../../database/transaction.ts';
+import { NotFoundError } from '../../errors.ts';
+import { getToday } from '../../formats/calendar.ts';
+import { getDiscountPercent, type MembershipHolder } from '../users/member-discount.ts';
+import { selectLiveBatches, toBatchView } from './batch-views.ts';
+import { getDocumentLabel } from './document-types.ts';
+import type { CourseDetail, CourseFilter, CourseReference, CourseSummary } from './schemas.ts';
+
+/** With ashore dates, lists only courses that have a batch wholly inside them. */
+export function listCourses(scope: DatabaseScope, filter: CourseFilter): Promise<CourseSummary[]> {
+  const { ashoreFrom, ashoreUntil } = filter;
+  let upcomingBatches = scope.database
+    .selectFrom('batches')
+    .select((eb) => [
+      'courseId',
+      eb.fn.min('fee').as('lowestUpcomingFee'),
+      eb.fn.min('startDate').as('nextStartDate'),
+    ])
+    .where('status', 'in', ['open', 'full'])
+    .where('startDate', '>', getToday(scope.clock))
+    .groupBy('courseId');
+  if (ashoreFrom) {
+    upcomingBatches = upcomingBatches.where('startDate', '>=', ashoreFrom);
+  }
+  if (ashoreUntil) {
+    upcomingBatches = upcomingBatches.where('endDate', '<=', ashoreUntil);
+  }
+
+  return scope.database
+    .selectFrom('courses')
+    .leftJoin(upcomingBatches.as('upcoming'), 'upcoming.courseId', 'courses.id')
+    .select([
+      'id',
+      'code',
+      'name',
+      'category',
+      'durationDays',
+      'lowestUpcomingFee',
+      'nextStartDate',
+    ])
+    .where('active', '=', true)
+    .$if(Boolean(ashoreFrom ?? ashoreUntil), (query) =>
+      query.where('nextStartDate', 'is not', null),
+    )
+    .orderBy('category')
+    .orderBy('name')
+    .execute();
+}
+
+export function listRelatedCourses(
+  scope: DatabaseScope,
+  courseId: string,
+  kind: CourseRelationKind,
+): Promise<CourseReference[]> {
+  return scope.database
+    .selectFrom('courseRelations')
+    .innerJoin('courses', 'courses.id', 'courseRelations.relatedCourseId')
+    .select(['id', 'code', 'name'])
+    .where('courseId', '=', courseId)
+    .where('kind', '=', kind)
+    .orderBy('code')
+    .execute();
+}
+
+export async function getCourseDetail(
+  scope: DatabaseScope,
+  courseId: string,
+  viewer: MembershipHolder | undefined,
+): Promise<CourseDetail> {
+  const course = await scope.database
+    .selectFrom('courses')
+    .selectAll()
+    .where('id', '=', courseId)
+    .executeTakeFirstOrThrow(() => new NotFoundError('Course'));
+  const [batches, prerequisites, refreshers, discountPercent] = await Promise.all([
+    selectLiveBatches(scope)
+      .where('courseId', '=', courseId)
+      .where('startDate', '>=', getToday(scope.clock))
+      .where('status', 'in', ['open', 'full', 'closed'])
+      .orderBy('startDate')
+      .orderBy('batches.id')
+      .execute(),
+    listRelatedCourses(scope, courseId, 'prerequisite'),
+    listRelatedCourses(scope, courseId, 'refresher'),
+    getDiscountPercent(scope, viewer),
+  ]);
+  return {
+    ...course,
+    requiredDocumentLabels: course.requiredDocTypes.map(getDocumentLabel),
+    prerequisites,
+    refreshers,
+    batches: batches.map((batch) => toBatchView(scope, batch, discountPercent)),
+  };
+}

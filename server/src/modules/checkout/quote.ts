@@ -1,0 +1,35 @@
+import type { Context } from '../../context.ts';
+import { getBatchView } from '../catalogue/batch-views.ts';
+import { calculateMaxCoins } from '../coins/coins.ts';
+import { buildEnrolmentView, getBalanceDueDate } from '../enrolments/enrolment-views.ts';
+import { findActiveEnrolment } from '../enrolments/enrolments.ts';
+import { calculateMinPayment } from '../enrolments/pricing.ts';
+import { expireHolds } from '../enrolments/release-holds.ts';
+import { calculateDiscount, getDiscountPercent } from '../users/member-discount.ts';
+import { getUser } from '../users/users.ts';
+import type { Quote } from './schemas.ts';
+import { listBookingWarnings } from './warnings.ts';
+
+export async function getQuote(context: Context, userId: string, batchId: string): Promise<Quote> {
+  await expireHolds(context, { userId });
+  const [student, batch, activeEnrolment] = await Promise.all([
+    getUser(context, userId),
+    getBatchView(context, batchId),
+    findActiveEnrolment(context, userId, batchId),
+  ]);
+  const discountPercent = await getDiscountPercent(context, student);
+  const discount = calculateDiscount(batch.fee, discountPercent);
+  return {
+    batch,
+    grossFee: batch.fee,
+    discount,
+    discountPercent,
+    coinBalance: student.coinBalance,
+    maxCoins: calculateMaxCoins(batch.fee - discount, student.coinBalance),
+    minPayment: calculateMinPayment(batch.minPayment, batch.fee - discount),
+    balanceDueDate: getBalanceDueDate(batch.startDate),
+    warnings: await listBookingWarnings(context, userId, batch),
+    canPayOnline: context.paymentGateway !== undefined,
+    activeEnrolment: activeEnrolment ? await buildEnrolmentView(context, activeEnrolment) : null,
+  };
+}

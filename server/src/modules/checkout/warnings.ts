@@ -1,0 +1,34 @@
+import type { DatabaseScope } from '../../database/transaction.ts';
+import { formatBatchName, selectBatches } from '../catalogue/batches.ts';
+import { listRelatedCourses } from '../catalogue/courses.ts';
+import type { BatchView } from '../catalogue/schemas.ts';
+
+/** Things to check before paying. None blocks the booking: students train elsewhere too. */
+export async function listBookingWarnings(
+  scope: DatabaseScope,
+  userId: string,
+  batch: BatchView,
+): Promise<string[]> {
+  const [prerequisites, bookedBatches] = await Promise.all([
+    listRelatedCourses(scope, batch.courseId, 'prerequisite'),
+    selectBatches(scope)
+      .innerJoin('enrolments', 'enrolments.batchId', 'batches.id')
+      .where('enrolments.userId', '=', userId)
+      .where('enrolments.status', '<>', 'cancelled')
+      .where('batches.id', '<>', batch.id)
+      .execute(),
+  ]);
+
+  const earlierCourseIds = bookedBatches
+    .filter((booked) => booked.endDate < batch.startDate)
+    .map((booked) => booked.courseId);
+  const prerequisiteWarnings = prerequisites
+    .filter((course) => !earlierCourseIds.includes(course.id))
+    .map(
+      (course) => `You need ${course.code} first. If you took it elsewhere, bring the certificate.`,
+    );
+  const overlapWarnings = bookedBatches
+    .filter((booked) => booked.startDate <= batch.endDate && booked.endDate >= batch.startDate)
+    .map((booked) => `These dates overlap your ${formatBatchName(booked)}.`);
+  return [...overlapWarnings, ...prerequisiteWarnings];
+}

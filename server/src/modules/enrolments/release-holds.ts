@@ -1,0 +1,80 @@
+import {
+  runInTransaction,
+  type DatabaseScope,
+  type TransactionScope,
+} from '../../database/transaction.ts';
+import type { CancelReason } from '../../database/generated/tables.ts';
+import { BusinessRuleError } from '../../errors.ts';
+import { changeCoinBalance } from '../coins/coins.ts';
+import { lockUser } from '../users/users.ts';
+import { getEnrolment, getOwnEnrolment, updateEnrolment, type Enrolment } from './enrolments.ts';
+import { releaseSeat } from './seats.ts';
+
+/** Cancels an active enrolment, returns its coins and frees its seat. Needs the user's lock. */
+export async function markEnrolmentCancelled(
+  transaction: TransactionScope,
+  enrolment: Enrolment,
+  cancelReason: CancelReason,
+): Promise<void> {
+  await updateEnrolment(transaction, enrolment.id, {
+    status: 'cancelled',
+    holdExpiresAt: null,
+    cancelReason,
+  });
+  await changeCoinBalance(transaction, {
+    userId: enrolment.userId,
+    delta: enrolment.coinsUsed,
+    reason: 'refund',
+    refId: enrolment.id,
+  });
+  await releaseSeat(transaction, enrolment.batchId, enrolment.status === 'held' ? 'held' : 'taken');
+}
+
+export function releaseHold(
+  scope: DatabaseScope,
+  userId: string,
+  enrolmentId: string,
+): Promise<void> {
+  return runInTransaction(scope, async (transaction) => {
+    await lockUser(transaction, userId);
+    const enrolment = await getOwnEnrolment(transaction, userId, enrolmentId);
+    if (enrolment.status === 'cancelled') {
+      return;
+    }
+    if (enrolment.status !== 'held') {
+      throw new BusinessRuleError(
+        'seat_confirmed',
+        'Your payment has arrived, so this seat is confirmed',
+      );
+    }
+    await markEnrolmentCancelled(transaction, enrolment, 'hold_released');
+  });
+}
+
+/**
+ * Cancels expired holds: all of them, or those of one user or batch. Requests call this for the
+ * holds that concern them, so that no booking depends on the job runner.
+ */
+export async function expireHolds(
+  scope: DatabaseScope,
+  filter?: { userId: string; batchId?: string } | { batchId: string },
+): Promise<void> {
+  let query = scope.database
+    .selectFrom('enrolments')
+    .select(['id', 'userId'])
+    .where('status', '=', 'held')
+    .where('holdExpiresAt', '<=', scope.clock.now());
+  if (filter) {
+    query = query.where((eb) => eb.or(filter));
+  }
+
+  for (const hold of await query.execute()) {
+    await runInTransaction(scope, async (transaction) => {
+      await lockUser(transaction, hold.userId);
+      const enrolment = await getEnrolment(transaction, hold.id);
+      if (enrolment.status === 'held') {
+        await markEnrolmentCancelled(transaction, enrolment, 'hold_expired');
+      }
+    });
+  }
+}

@@ -1,0 +1,54 @@
+import type { TransactionScope } from '../../database/transaction.ts';
+import { BusinessRuleError } from '../../errors.ts';
+import { addMonthsToDate, getToday } from '../../formats/calendar.ts';
+import { formatRupees } from '../../formats/money.ts';
+import { getMembershipPlan } from '../institute/membership-plan.ts';
+import type { PaymentApplication } from '../payments/payment-application.ts';
+import { createPayment, type NewPayment, type Payment } from '../payments/payments.ts';
+import type { User } from '../users/users.ts';
+
+/** `details.amount` is the price that the buyer was shown. */
+export async function createMembershipPayment(
+  transaction: TransactionScope,
+  details: Omit<NewPayment, 'purpose' | 'description'>,
+): Promise<Payment> {
+  const plan = await getMembershipPlan(transaction);
+  if (!plan.isOnSale) {
+    throw new BusinessRuleError(
+      'membership_unavailable',
+      'Membership is not on sale at the moment',
+    );
+  }
+  if (plan.price !== details.amount) {
+    throw new BusinessRuleError(
+      'price_changed',
+      `The price has changed to ${formatRupees(plan.price)}. Check it and try again.`,
+    );
+  }
+  return createPayment(transaction, {
+    ...details,
+    purpose: 'membership',
+    membershipMonths: plan.validityMonths,
+    description: `${plan.validityMonths}-month membership`,
+  });
+}
+
+/** Extends the membership from the later of today and its expiry. Needs the user's lock. */
+export async function applyMembershipPayment(
+  transaction: TransactionScope,
+  student: User,
+  payment: Payment,
+): Promise<PaymentApplication> {
+  if (student.erasedAt || payment.membershipMonths === null) {
+    return { appliedAmount: 0, refundReason: 'purchase_unavailable' };
+  }
+  const today = getToday(transaction.clock);
+  const startDate =
+    student.memberUntil && student.memberUntil > today ? student.memberUntil : today;
+  await transaction.database
+    .updateTable('users')
+    .set({ memberUntil: addMonthsToDate(startDate, payment.membershipMonths) })
+    .where('id', '=', student.id)
+    .execute();
+  return { appliedAmount: payment.amount, refundReason: 'excess_payment' };
+}

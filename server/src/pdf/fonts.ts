@@ -1,0 +1,22 @@
+import { create as createFont } from 'fontkit';
+import { readFileSync } from 'node:fs';
+import { createRequire } from 'node:module';
+
+const require = createRequire(import.meta.url);
+
+function readFont(weight: string): Buffer {
+  return readFileSync(require.resolve(`@expo-google-fonts/lexend/${weight}/Lexend_${weight}.ttf`));
+}
+
+// pdfkit's built-in fonts have no rupee sign.
+export const FONT_FILES = { regular: readFont('400Regular'), bold: readFont('700Bold') };
+
+const regularFont = createFont(FONT_FILES.regular);
+const printableCodePoints = new Set('characterSet' in regularFont ? regularFont.characterSet : []);
+
+/** Whether the PDF font has a glyph for every character of `text`. */
+export function isPrintable(text: string): boolean {
+  return [...text.replace(/\r?\n/g, '')].every((character) =>
+    printableCodePoints.has(character.codePointAt(0) ?? 0),
+  );
+}

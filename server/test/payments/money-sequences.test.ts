@@ -1,0 +1,68 @@
+import fc from 'fast-check';
+import { expect, it } from 'vitest';
+import { findInvariantViolations } from '../../src/modules/invariants/check-invariants.ts';
+import { createAdmin, createBatch, createCourse, createStudent } from '../support/factories.ts';
+import {
+  context,
+  clock,
+  gateway,
+  logLines,
+  pool,
+  resetServer,
+  runJobs,
+} from '../support/test-server.ts';
+import { MONEY_COMMANDS } from './money-commands.ts';
+
+const commandNames = [...Object.keys(MONEY_COMMANDS), 'holdSeat', 'holdSeat', 'payOrder'];
+const sequences = fc.array(fc.tuple(fc.constantFrom(...commandNames), fc.nat(59), fc.nat(59)), {
+  minLength: 20,
+  maxLength: 40,
+});
+
+async function createFixture() {
+  const { id: courseId } = await createCourse();
+  const referrer = await createStudent({ coinBalance: 500 });
+  return {
+    admin: await createAdmin(),
+    students: [
+      referrer,
+      await createStudent({ coinBalance: 600, referredBy: referrer.id }),
+      await createStudent(),
+    ],
+    batches: [
+      await createBatch({ courseId, capacity: 1 }),
+      await createBatch({ courseId, capacity: 2, fee: 1_200_000 }),
+    ],
+  };
+}
+
+async function getRecordedTotals() {
+  const { rows } = await pool.query(`select
+    (select coalesce(sum(applied_amount), 0) from payments where method = 'gateway')
+      + (select coalesce(sum(amount), 0) from refunds where reason <> 'cancellation') as captured,
+    (select coalesce(sum(amount), 0) from refunds where status = 'refunded' and method = 'gateway') as refunded`);
+  return rows[0];
+}
+
+it(
+  'accounts for every captured paisa after any sequence of events',
+  { timeout: 300_000 },
+  async () => {
+    const property = fc.asyncProperty(sequences, async (sequence) => {
+      await resetServer();
+      const fixture = await createFixture();
+
+      for (const [commandName, index, variant] of sequence) {
+        await MONEY_COMMANDS[commandName](fixture, index, variant);
+      }
+      clock.advanceSeconds(3600);
+      await runJobs();
+
+      expect(logLines.filter((line) => line.includes('"level":50'))).toEqual([]);
+      expect(await findInvariantViolations(context)).toEqual([]);
+      expect(await getRecordedTotals()).toEqual(await gateway.ledger.getTotals());
+    });
+
+    await fc.assert(property, { seed: 20270108, numRuns: 25, endOnFailure: true });
+  },
+);
