@@ -1,0 +1,23 @@
+import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactNode } from 'react';
+import { useColorScheme } from 'react-native';
+import { ToastHost } from '@/components/ui/ToastHost';
+import { usePalette } from '@/hooks/usePalette';
+
+export { CrashScreen as ErrorBoundary } from '@/components/navigation/CrashScreen';
+
+// A screen opened by a link has the tabs behind it, so Back stays in the app.
+export const unstable_settings = { anchor: '(tabs)' };
+
+export default function RootLayout(): ReactNode {
+  const { background } = usePalette();
+  const baseTheme = useColorScheme() === 'dark' ? DarkTheme : DefaultTheme;
+  return (
+    <ThemeProvider value={{ ...baseTheme, colors: { ...baseTheme.colors, background } }}>
+      <Stack screenOptions={{ headerShown: false }} />
+      <ToastHost />
+      <StatusBar style="auto" />
+    </ThemeProvider>
+  );
+}

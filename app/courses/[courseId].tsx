@@ -1,0 +1,34 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { CourseBatches } from '@/components/catalogue/CourseBatches';
+import { CourseBanner, CourseFacts } from '@/components/catalogue/CourseOverview';
+import { FlowScreen } from '@/components/navigation/FlowScreen';
+import { ScrollBody } from '@/components/navigation/ScrollBody';
+import { QueryView } from '@/components/query/QueryView';
+import { useEnrolments } from '@/hooks/booking/useEnrolments';
+import { useCourse, type AshoreDates } from '@/hooks/catalogue/useCourses';
+
+export default function CourseDetailScreen(): ReactNode {
+  const { courseId, ...ashoreDates } = useLocalSearchParams<
+    { courseId: string } & Partial<AshoreDates>
+  >();
+  const query = useCourse(courseId);
+  const { data: enrolments = [] } = useEnrolments();
+  return (
+    <FlowScreen overline="Course" title={query.data?.code ?? 'Details'}>
+      <QueryView query={query}>
+        {(course) => (
+          <ScrollBody onRefresh={query.refetch}>
+            <CourseBanner course={course} />
+            <CourseBatches
+              batches={course.batches}
+              enrolments={enrolments}
+              ashoreDates={ashoreDates}
+            />
+            <CourseFacts course={course} />
+          </ScrollBody>
+        )}
+      </QueryView>
+    </FlowScreen>
+  );
+}

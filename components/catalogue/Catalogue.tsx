@@ -1,0 +1,90 @@
+import CalendarRange from 'lucide-react-native/icons/calendar-range';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { TabScreen } from '@/components/navigation/TabScreen';
+import { QueryList } from '@/components/query/QueryList';
+import { Button } from '@/components/ui/Button';
+import { Chips } from '@/components/ui/Chips';
+import { SearchInput } from '@/components/ui/SearchInput';
+import { CATEGORY_LABELS } from '@/constants/catalogueLabels';
+import { useCourses, type AshoreDates } from '@/hooks/catalogue/useCourses';
+import type { CourseCategory } from '@/services/api/generated';
+import { formatDate } from '@/utils/dates';
+import { toOptions } from '@/utils/options';
+import { searchCourses } from '@/utils/searchCourses';
+import { AshoreDatesSheet } from './AshoreDatesSheet';
+import { CourseRow } from './CourseRow';
+
+const CATEGORY_OPTIONS = toOptions({ all: 'All', ...CATEGORY_LABELS });
+
+function formatAshoreDates(dates: AshoreDates | undefined): string {
+  return dates
+    ? `${formatDate(dates.ashoreFrom, 'd MMM')} – ${formatDate(dates.ashoreUntil, 'd MMM')}`
+    : 'Dates ashore';
+}
+
+export function Catalogue(): ReactNode {
+  const [searchText, setSearchText] = useState('');
+  const [category, setCategory] = useState<CourseCategory | 'all'>('all');
+  const [ashoreDates, setAshoreDates] = useState<AshoreDates>();
+  const [isPickingDates, setIsPickingDates] = useState(false);
+  const query = useCourses(ashoreDates);
+  const courses = searchCourses(query.data ?? [], searchText).filter(
+    (course) => category === 'all' || course.category === category,
+  );
+  const isFiltered = searchText !== '' || category !== 'all' || ashoreDates !== undefined;
+
+  function clearFilters(): void {
+    setSearchText('');
+    setCategory('all');
+    setAshoreDates(undefined);
+  }
+
+  return (
+    <TabScreen
+      title="Courses"
+      action={
+        <Button
+          label={formatAshoreDates(ashoreDates)}
+          icon={CalendarRange}
+          variant={ashoreDates ? 'primary' : 'secondary'}
+          isCompact
+          className="mr-1 max-w-[60%]"
+          onPress={() => setIsPickingDates(true)}
+        />
+      }
+    >
+      <View className="gap-3 border-b border-border pb-3">
+        <View className="px-4">
+          <SearchInput label="Search by code or name" value={searchText} onChange={setSearchText} />
+        </View>
+        <Chips options={CATEGORY_OPTIONS} value={category} onChange={setCategory} />
+      </View>
+      <QueryList
+        query={query}
+        items={courses}
+        getKey={(course) => course.id}
+        getSectionTitle={(course) => CATEGORY_LABELS[course.category]}
+        renderItem={(course) => <CourseRow course={course} ashoreDates={ashoreDates} />}
+        empty={
+          isFiltered
+            ? {
+                icon: SearchX,
+                title: 'No courses match',
+                description: 'Try another word or wider dates.',
+                action: { label: 'Show all courses', onPress: clearFilters },
+              }
+            : { icon: SearchX, title: 'No courses yet', description: 'Check again soon.' }
+        }
+      />
+      {isPickingDates && (
+        <AshoreDatesSheet
+          dates={ashoreDates}
+          onChange={setAshoreDates}
+          onClose={() => setIsPickingDates(false)}
+        />
+      )}
+    </TabScreen>
+  );
+}

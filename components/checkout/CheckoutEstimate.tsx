@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { BatchSummaryRow } from '@/components/catalogue/BatchSummaryRow';
+import { SeatsBadge } from '@/components/catalogue/SeatsBadge';
+import { EnrolmentCard } from '@/components/enrolments/EnrolmentCard';
+import { ScrollBody } from '@/components/navigation/ScrollBody';
+import { Notice } from '@/components/ui/Notice';
+import type { BookSeatMutation } from '@/hooks/booking/useCheckout';
+import type { Quote } from '@/services/api/generated';
+import { CheckoutFooter } from './CheckoutFooter';
+import { FeeEstimateCard } from './FeeEstimateCard';
+import { PaymentOptions } from './PaymentOptions';
+
+export function CheckoutEstimate({
+  quote,
+  booking,
+}: {
+  quote: Quote;
+  booking: BookSeatMutation;
+}): ReactNode {
+  if (quote.activeEnrolment) {
+    return (
+      <ScrollBody>
+        <Notice tone="info" message="You already have a seat in this batch." />
+        <EnrolmentCard enrolment={quote.activeEnrolment} />
+      </ScrollBody>
+    );
+  }
+  return (
+    <>
+      <ScrollBody>
+        <View className="gap-2">
+          <BatchSummaryRow batch={quote.batch}>
+            <SeatsBadge batch={quote.batch} />
+          </BatchSummaryRow>
+          {quote.warnings.map((warning) => (
+            <Notice key={warning} tone="warning" message={warning} />
+          ))}
+        </View>
+        <FeeEstimateCard quote={quote} />
+        <PaymentOptions quote={quote} />
+      </ScrollBody>
+      <CheckoutFooter quote={quote} booking={booking} />
+    </>
+  );
+}

@@ -1,0 +1,51 @@
+import Share2 from 'lucide-react-native/icons/share-2';
+import type { ReactNode } from 'react';
+import { FlowScreen } from '@/components/navigation/FlowScreen';
+import { QueryFallback } from '@/components/query/QueryView';
+import { IconButton } from '@/components/ui/IconButton';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { useRemoteFile } from '@/hooks/useRemoteFile';
+import { useSharing } from '@/hooks/useSharing';
+import type { RemoteFile } from '@/services/api/download';
+import { PdfPages } from './PdfPages';
+
+const PDF_MIME_TYPE = 'application/pdf';
+
+interface PdfScreenProps {
+  overline: string;
+  title: string;
+  file: Omit<RemoteFile, 'mimeType'>;
+  canShare?: boolean;
+}
+
+export function PdfScreen({ overline, title, file, canShare = true }: PdfScreenProps): ReactNode {
+  const { query, progress } = useRemoteFile({ ...file, mimeType: PDF_MIME_TYPE });
+  const { shareFile } = useSharing();
+  const uri = query.data;
+
+  if (uri === undefined) {
+    return (
+      <FlowScreen overline={overline} title={title}>
+        {query.isFetching && <ProgressBar fraction={progress} label="Downloading" />}
+        <QueryFallback query={query} />
+      </FlowScreen>
+    );
+  }
+  return (
+    <FlowScreen
+      overline={overline}
+      title={title}
+      action={
+        canShare && (
+          <IconButton
+            icon={Share2}
+            label="Share"
+            onPress={() => void shareFile(uri, PDF_MIME_TYPE)}
+          />
+        )
+      }
+    >
+      <PdfPages uri={uri} />
+    </FlowScreen>
+  );
+}

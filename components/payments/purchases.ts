@@ -1,0 +1,28 @@
+import { router } from 'expo-router';
+import type { Payment } from '@/services/api/generated';
+
+interface Purchase {
+  successTitle: string;
+  linkLabel: string;
+  href: string;
+}
+
+export function describePurchase(payment: Payment): Purchase {
+  const enrolmentLink = { linkLabel: 'View enrolment', href: `/enrolments/${payment.enrolmentId}` };
+  switch (payment.purpose) {
+    case 'course':
+      return { ...enrolmentLink, successTitle: 'Your seat is confirmed' };
+    case 'balance':
+      return { ...enrolmentLink, successTitle: 'Payment received' };
+    case 'membership':
+      return {
+        successTitle: 'You are a member',
+        linkLabel: 'View membership',
+        href: '/membership',
+      };
+  }
+}
+
+export function openReceipt({ id, receiptNo }: Pick<Payment, 'id' | 'receiptNo'>): void {
+  router.push({ pathname: `/payments/${id}/receipt`, params: { receiptNo } });
+}

@@ -1,0 +1,19 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+export function ProgressBar({ fraction, label }: { fraction: number; label: string }): ReactNode {
+  const percent = Math.round(Math.min(1, fraction) * 100);
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percent}
+      className="h-1.5 bg-surfaceSelected"
+    >
+      <View className="h-full bg-primary" style={{ width: `${percent}%` }} />
+    </View>
+  );
+}

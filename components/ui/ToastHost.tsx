@@ -1,0 +1,40 @@
+import { useEffect, type ReactNode } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import Animated, { FadeInUp } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { hideToast, useToastStore } from '@/store/toastStore';
+import { Text } from './Text';
+
+const TOAST_DURATION_MS = 4000;
+
+export function ToastHost(): ReactNode {
+  const toast = useToastStore((state) => state.toast);
+  const insets = useSafeAreaInsets();
+
+  useEffect(() => {
+    if (!toast) {
+      return;
+    }
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const timer = setTimeout(hideToast, TOAST_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  if (!toast) {
+    return null;
+  }
+  return (
+    <View
+      className="absolute inset-x-4 items-center"
+      style={{ top: insets.top + 12, pointerEvents: 'none' }}
+    >
+      <Animated.View entering={FadeInUp.duration(200)}>
+        <View role="status" className="border-l-4 border-accent bg-primary px-4 py-3">
+          <Text variant="label" color="primaryText">
+            {toast.message}
+          </Text>
+        </View>
+      </Animated.View>
+    </View>
+  );
+}

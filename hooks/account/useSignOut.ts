@@ -1,0 +1,18 @@
+import { onlineManager, useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import { signOut } from '@/services/api/generated';
+import { useDevice } from '../useDevice';
+import { endSession } from './sessionLifecycle';
+
+export function useSignOut(): UseMutationResult<void, Error, void> {
+  const adapters = useDevice();
+  return useMutation({
+    async mutationFn() {
+      // Signing out must work at sea, so the phone forgets the token even if revoking it fails.
+      await Promise.allSettled(onlineManager.isOnline() ? [signOut()] : []);
+      router.dismissTo('/');
+      await endSession(adapters);
+    },
+    meta: { skipInvalidation: true },
+  });
+}

@@ -1,0 +1,49 @@
+import {
+  useInfiniteQuery,
+  useQuery,
+  type InfiniteData,
+  type QueryKey,
+  type UseInfiniteQueryOptions,
+  type UseInfiniteQueryResult,
+  type UseQueryOptions,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
+
+export const SEAT_REFRESH_INTERVAL_MS = 10_000;
+
+/** A query that fetches and polls only while its screen is visible, and refreshes on return. */
+export function useScreenQuery<Fetched, Failure, Data, Key extends QueryKey>(
+  options: UseQueryOptions<Fetched, Failure, Data, Key>,
+): UseQueryResult<Data, Failure> {
+  return useQuery({ ...options, subscribed: useIsFocused() });
+}
+
+interface Page<Item> {
+  items: Item[];
+  nextCursor: string | null;
+}
+
+export type PagedQuery<Item> = UseInfiniteQueryResult<Item[], unknown>;
+
+function flattenPages<Item>(data: InfiniteData<Page<Item>>): Item[] {
+  return data.pages.flatMap((page) => page.items);
+}
+
+/** The same for a generated `…InfiniteOptions`. Its `data` is the items of all loaded pages. */
+export function usePagedQuery<Item, Key extends QueryKey, PageParam>(
+  options: Pick<
+    UseInfiniteQueryOptions<Page<Item>, Error, unknown, Key, PageParam | string>,
+    'queryKey' | 'queryFn'
+  >,
+  { enabled = true } = {},
+): PagedQuery<Item> {
+  return useInfiniteQuery({
+    ...options,
+    enabled,
+    initialPageParam: '',
+    getNextPageParam: (page) => page.nextCursor,
+    select: flattenPages<Item>,
+    subscribed: useIsFocused(),
+  });
+}

@@ -1,0 +1,60 @@
+import { useMutation } from '@tanstack/react-query';
+import { isCancel } from 'axios';
+import { useRef, useState } from 'react';
+import { uploadFile, type UploadRequestOptions } from '@/services/api/upload';
+import type { PickedFile } from '@/services/device/filePicker';
+
+interface UploadOptions<Variables, Data> {
+  maxMegabytes: number;
+  send: (variables: Variables, requestOptions: UploadRequestOptions) => Promise<{ data: Data }>;
+  onSuccess?: (data: Data) => void;
+}
+
+export interface Upload<Variables, Data> {
+  /** Reports a failure through `error`. */
+  start: (variables: Variables) => void;
+  /** Rejects on failure, for a form's `onSubmit`. */
+  startAsync: (variables: Variables) => Promise<Data>;
+  retry: () => void;
+  cancel: () => void;
+  isUploading: boolean;
+  /** From 0 to 1. */
+  progress: number;
+  error: Error | null;
+}
+
+export function useUpload<Variables extends { file: PickedFile }, Data>({
+  maxMegabytes,
+  send,
+  onSuccess,
+}: UploadOptions<Variables, Data>): Upload<Variables, Data> {
+  const [progress, setProgress] = useState(0);
+  const abortController = useRef<AbortController | null>(null);
+
+  const mutation = useMutation({
+    async mutationFn(variables: Variables) {
+      abortController.current = new AbortController();
+      setProgress(0);
+      const options = {
+        maxMegabytes,
+        signal: abortController.current.signal,
+        onProgress: setProgress,
+      };
+      const { data } = await uploadFile(variables.file, options, (requestOptions) =>
+        send(variables, requestOptions),
+      );
+      return data;
+    },
+    onSuccess,
+  });
+
+  return {
+    start: mutation.mutate,
+    startAsync: mutation.mutateAsync,
+    retry: () => mutation.variables && mutation.mutate(mutation.variables),
+    cancel: () => abortController.current?.abort(),
+    isUploading: mutation.isPending,
+    progress,
+    error: isCancel(mutation.error) ? null : mutation.error,
+  };
+}

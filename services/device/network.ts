@@ -1,0 +1,24 @@
+import NetInfo from '@react-native-community/netinfo';
+
+export interface Network {
+  /** Returns the function that unsubscribes. */
+  subscribe(listener: (isOnline: boolean) => void): () => void;
+  checkNow(): void;
+}
+
+/** "Online" means that the API answers: a ship's Wi-Fi is often connected with no route ashore. */
+export function createNetwork(apiUrl: string): Network {
+  NetInfo.configure({
+    useNativeReachability: false,
+    reachabilityUrl: `${apiUrl}/health`,
+    reachabilityTest: async (response) => response.status === 200,
+  });
+  return {
+    subscribe: (listener) =>
+      NetInfo.addEventListener((state) => {
+        // Both are null while a check is running.
+        listener(state.isConnected !== false && state.isInternetReachable !== false);
+      }),
+    checkNow: () => void NetInfo.refresh(),
+  };
+}
