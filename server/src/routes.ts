@@ -13,6 +13,14 @@ import { membershipRoutes } from './modules/memberships/routes.ts';
 import { paymentRoutes } from './modules/payments/routes.ts';
 import { settlementRoutes } from './modules/settlement/routes.ts';
 import { userRoutes } from './modules/users/routes.ts';
+import { documentRoutes } from './modules/documents/routes.ts';
+import { certificateRoutes } from './modules/certificates/routes.ts';
+import { erasureRoutes } from './modules/erasure/routes.ts';
+import { studyRoutes } from './modules/study/routes.ts';
+import { assessmentRoutes } from './modules/assessments/routes.ts';
+import { olympiadRoutes } from './modules/olympiads/routes.ts';
+import { officeBookingRoutes } from './modules/office-bookings/routes.ts';
+import { reportRoutes } from './modules/reports/routes.ts';
 
 export const routes: Route[] = [
   healthRoute,
@@ -29,4 +37,12 @@ export const routes: Route[] = [
   ...paymentRoutes,
   ...settlementRoutes,
   ...userRoutes,
+  ...documentRoutes,
+  ...certificateRoutes,
+  ...erasureRoutes,
+  ...studyRoutes,
+  ...assessmentRoutes,
+  ...olympiadRoutes,
+  ...officeBookingRoutes,
+  ...reportRoutes,
 ];

@@ -4,6 +4,9 @@ import { seedBatches } from './batches.ts';
 import { seedBookings } from './bookings.ts';
 import { seedCourses } from './courses.ts';
 import { seedInstitute } from './institute.ts';
+import { seedRecords } from './records.ts';
+import { seedLearning } from './learning.ts';
+import { seedFrontDesk } from './front-desk.ts';
 import { seedUsers } from './users.ts';
 
 /** Fills a database that has no users with a sample institute, dated relative to today. */
@@ -16,11 +19,15 @@ export async function seedEmptyDatabase(context: Context): Promise<void> {
   if (existingUser) {
     return;
   }
-  await runInTransaction(context, async (transaction) => {
+  const users = await runInTransaction(context, async (transaction) => {
     await seedInstitute(transaction);
     await seedCourses(transaction);
     const users = await seedUsers(transaction);
     await seedBatches(transaction, users);
     await seedBookings(transaction, users);
+    return users;
   });
+  await seedRecords(context, users);
+  await seedLearning(context, users);
+  await seedFrontDesk(context, users);
 }

@@ -1,0 +1,3 @@
+import type { Sweep } from '../../jobs/task.ts';
+
+export const erasureSweeps: Sweep[] = [];
