@@ -8,14 +8,13 @@ import { hideToast } from '@/store/toastStore';
 import { backend } from './backend';
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
-jest.mock('react-native-reanimated', () => ({
-  ...jest.requireActual('react-native-reanimated/mock'),
-  useReducedMotion: () => true,
-}));
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
+
+// Reanimated's published mock, which expo-router installs, leaves this hook out.
+Object.assign(jest.requireMock('react-native-reanimated'), { useReducedMotion: () => true });
 
 // The date picker's Android modules, which jest-expo does not provide.
 Object.assign(NativeModules, {
