@@ -1,3 +1,4 @@
+import { addMonths } from 'date-fns/addMonths';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 
@@ -19,6 +20,11 @@ export function joinInstant(date: string, time: string): string {
 
 export function getToday(): string {
   return splitInstant(Date.now()).date;
+}
+
+/** `month` is YYYY-MM. */
+export function shiftMonth(month: string, monthCount: number): string {
+  return format(addMonths(parseISO(month), monthCount), 'yyyy-MM');
 }
 
 export function formatDate(date: string, pattern = 'd MMM yyyy'): string {

@@ -28,3 +28,5 @@ export const rupeesSchema = z
     'Enter an amount in rupees, such as 2500',
   )
   .transform((text) => Math.round(Number(text.replace(/,/g, '')) * PAISE_PER_RUPEE));
+
+export const optionalRupeesSchema = optionalTextSchema.pipe(rupeesSchema.optional());

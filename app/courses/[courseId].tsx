@@ -6,6 +6,7 @@ import { FlowScreen } from '@/components/navigation/FlowScreen';
 import { ScrollBody } from '@/components/navigation/ScrollBody';
 import { QueryView } from '@/components/query/QueryView';
 import { useEnrolments } from '@/hooks/booking/useEnrolments';
+import { useWaitlistEntries } from '@/hooks/booking/useWaitlist';
 import { useCourse, type AshoreDates } from '@/hooks/catalogue/useCourses';
 
 export default function CourseDetailScreen(): ReactNode {
@@ -14,6 +15,7 @@ export default function CourseDetailScreen(): ReactNode {
   >();
   const query = useCourse(courseId);
   const { data: enrolments = [] } = useEnrolments();
+  const waitlistEntries = useWaitlistEntries();
   return (
     <FlowScreen overline="Course" title={query.data?.code ?? 'Details'}>
       <QueryView query={query}>
@@ -23,6 +25,7 @@ export default function CourseDetailScreen(): ReactNode {
             <CourseBatches
               batches={course.batches}
               enrolments={enrolments}
+              waitlistEntries={waitlistEntries}
               ashoreDates={ashoreDates}
             />
             <CourseFacts course={course} />

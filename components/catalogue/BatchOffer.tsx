@@ -8,18 +8,21 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
 import { useIsSignedIn } from '@/hooks/account/useCurrentUser';
 import { useIsOnline } from '@/hooks/useIsOnline';
-import type { Batch, Enrolment } from '@/services/api/generated';
+import type { Batch, Enrolment, WaitlistEntry } from '@/services/api/generated';
 import { formatDate, formatDateRange } from '@/utils/dates';
 import { formatRupees } from '@/utils/money';
 import { SeatsBadge } from './SeatsBadge';
+import { JoinWaitlistButton } from '@/components/waitlist/JoinWaitlistButton';
+import { WaitlistStatus } from '@/components/waitlist/WaitlistStatus';
 
 interface BatchOfferProps {
   batch: Batch;
   /** The viewer's own hold or seat in this batch. */
   enrolment: Enrolment | undefined;
+  waitlistEntry?: WaitlistEntry;
 }
 
-export function BatchOffer({ batch, enrolment }: BatchOfferProps): ReactNode {
+export function BatchOffer({ batch, enrolment, waitlistEntry }: BatchOfferProps): ReactNode {
   return (
     <Card className="gap-3 p-4">
       <ListRow
@@ -40,6 +43,10 @@ export function BatchOffer({ batch, enrolment }: BatchOfferProps): ReactNode {
         </View>
         <BookButton batch={batch} enrolment={enrolment} />
       </View>
+      {waitlistEntry && <WaitlistStatus entry={waitlistEntry} />}
+      {batch.status === 'full' && !enrolment && !waitlistEntry && (
+        <JoinWaitlistButton batchId={batch.id} />
+      )}
     </Card>
   );
 }

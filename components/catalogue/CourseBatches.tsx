@@ -3,16 +3,22 @@ import type { ReactNode } from 'react';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Section } from '@/components/ui/Section';
 import type { AshoreDates } from '@/hooks/catalogue/useCourses';
-import type { Batch, Enrolment } from '@/services/api/generated';
+import type { Batch, Enrolment, WaitlistEntry } from '@/services/api/generated';
 import { BatchOffer } from './BatchOffer';
 
 interface CourseBatchesProps {
   batches: Batch[];
   enrolments: Enrolment[];
+  waitlistEntries: WaitlistEntry[];
   ashoreDates: Partial<AshoreDates>;
 }
 
-export function CourseBatches({ batches, enrolments, ashoreDates }: CourseBatchesProps): ReactNode {
+export function CourseBatches({
+  batches,
+  enrolments,
+  waitlistEntries,
+  ashoreDates,
+}: CourseBatchesProps): ReactNode {
   if (batches.length === 0) {
     return (
       <EmptyState
@@ -43,6 +49,7 @@ export function CourseBatches({ batches, enrolments, ashoreDates }: CourseBatche
           <BatchOffer
             key={batch.id}
             batch={batch}
+            waitlistEntry={waitlistEntries.find(({ batchId }) => batchId === batch.id)}
             enrolment={enrolments.find(
               ({ batchId, status }) => batchId === batch.id && status !== 'cancelled',
             )}

@@ -10,6 +10,8 @@ import type { Quote } from '@/services/api/generated';
 import { CheckoutFooter } from './CheckoutFooter';
 import { FeeEstimateCard } from './FeeEstimateCard';
 import { PaymentOptions } from './PaymentOptions';
+import { Badge } from '@/components/ui/Badge';
+import { CancellationPolicyCard } from './CancellationPolicyCard';
 
 export function CheckoutEstimate({
   quote,
@@ -31,7 +33,11 @@ export function CheckoutEstimate({
       <ScrollBody>
         <View className="gap-2">
           <BatchSummaryRow batch={quote.batch}>
-            <SeatsBadge batch={quote.batch} />
+            {quote.offerExpiresAt ? (
+              <Badge label="Seat kept for you" tone="success" />
+            ) : (
+              <SeatsBadge batch={quote.batch} />
+            )}
           </BatchSummaryRow>
           {quote.warnings.map((warning) => (
             <Notice key={warning} tone="warning" message={warning} />
@@ -39,6 +45,7 @@ export function CheckoutEstimate({
         </View>
         <FeeEstimateCard quote={quote} />
         <PaymentOptions quote={quote} />
+        <CancellationPolicyCard policy={quote.cancellationPolicy} />
       </ScrollBody>
       <CheckoutFooter quote={quote} booking={booking} />
     </>

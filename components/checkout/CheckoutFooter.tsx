@@ -19,7 +19,9 @@ export function CheckoutFooter({
   const { coinsUsed, paymentOption, netFee, amountDue } = useCheckoutTotals(quote);
   const { id: batchId, status } = quote.batch;
 
-  if (status !== 'open') {
+  const hasOffer = status === 'full' && quote.offerExpiresAt !== null;
+
+  if (status !== 'open' && !hasOffer) {
     return (
       <Footer>
         <Notice

@@ -19,9 +19,7 @@ export function FeeEstimateCard({ quote }: { quote: Quote }): ReactNode {
           onChange={(value) => updateCheckoutChoices(quote.batch.id, { coinsUsed: value })}
         />
       )}
-      <FeeBreakdown
-        fee={{ grossFee: quote.grossFee, discount: quote.discount, coinsUsed, netFee }}
-      />
+      <FeeBreakdown fee={{ ...quote, coinsUsed, netFee, transferCharges: 0 }} />
     </Card>
   );
 }

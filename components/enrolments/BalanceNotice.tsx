@@ -6,7 +6,7 @@ import { formatDate } from '@/utils/dates';
 import { formatRupees } from '@/utils/money';
 
 export function BalanceNotice({ enrolment }: { enrolment: Enrolment }): ReactNode {
-  if (enrolment.balance === 0 || enrolment.status === 'held') {
+  if (enrolment.balance === 0 || enrolment.status === 'held' || enrolment.isBatchCancelled) {
     return null;
   }
   const dueDate = formatDate(enrolment.balanceDueDate);

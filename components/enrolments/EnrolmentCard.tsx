@@ -9,6 +9,8 @@ import { ENROLMENT_STATUS_LABELS } from '@/constants/paymentLabels';
 import type { Enrolment } from '@/services/api/generated';
 import { BalanceNotice } from './BalanceNotice';
 import { NextPaymentButton } from './NextPaymentButton';
+import { ChangeButtons } from './ChangeButtons';
+import { Notice } from '@/components/ui/Notice';
 
 interface EnrolmentCardProps {
   enrolment: Enrolment;
@@ -30,7 +32,15 @@ export function EnrolmentCard({ enrolment, opensDetails = true }: EnrolmentCardP
       )}
       <BalanceNotice enrolment={enrolment} />
       <RefundNotices refunds={enrolment.refunds} />
-      {enrolment.balance > 0 && <NextPaymentButton enrolment={enrolment} />}
+      {enrolment.isBatchCancelled && enrolment.canCancel && (
+        <>
+          <Notice tone="error" message="We have had to cancel this batch. What would you like?" />
+          <ChangeButtons enrolment={enrolment} />
+        </>
+      )}
+      {!enrolment.isBatchCancelled && enrolment.balance > 0 && (
+        <NextPaymentButton enrolment={enrolment} />
+      )}
     </Card>
   );
 }

@@ -12,9 +12,11 @@ import { formatRupees } from '@/utils/money';
 import { EnrolmentCard } from './EnrolmentCard';
 import { FeeBreakdown } from './FeeBreakdown';
 import { HoldPanel, type FetchedEnrolmentProps } from './HoldPanel';
+import { ChangeButtons } from './ChangeButtons';
 
 export function EnrolmentDetails({ enrolment, fetchedAt }: FetchedEnrolmentProps): ReactNode {
-  const isAttending = ['confirmed', 'part_paid', 'paid'].includes(enrolment.status);
+  const isAttending =
+    !enrolment.isBatchCancelled && ['confirmed', 'part_paid', 'paid'].includes(enrolment.status);
   return (
     <>
       <EnrolmentCard enrolment={enrolment} opensDetails={false} />
@@ -24,8 +26,19 @@ export function EnrolmentDetails({ enrolment, fetchedAt }: FetchedEnrolmentProps
         <Card className="gap-3">
           <FeeBreakdown fee={enrolment} discountLabel="Discount" />
           <ValueRow label="Paid" value={formatRupees(enrolment.paid)} />
+          {enrolment.cancellationCharge !== null && (
+            <ValueRow
+              label="Cancellation charge"
+              value={formatRupees(enrolment.cancellationCharge)}
+            />
+          )}
         </Card>
       </Section>
+      {enrolment.canCancel && !enrolment.isBatchCancelled && (
+        <Section title="Change of plans">
+          <ChangeButtons enrolment={enrolment} />
+        </Section>
+      )}
     </>
   );
 }

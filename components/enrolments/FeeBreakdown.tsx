@@ -4,7 +4,7 @@ import type { Enrolment } from '@/services/api/generated';
 import { PAISE_PER_COIN } from '@/utils/checkoutTotals';
 import { formatRupees } from '@/utils/money';
 
-type Fee = Pick<Enrolment, 'grossFee' | 'discount' | 'coinsUsed' | 'netFee'>;
+type Fee = Pick<Enrolment, 'grossFee' | 'discount' | 'coinsUsed' | 'netFee' | 'transferCharges'>;
 
 export function FeeBreakdown({
   fee,
@@ -15,7 +15,10 @@ export function FeeBreakdown({
 }): ReactNode {
   return (
     <>
-      <ValueRow label="Course fee" value={formatRupees(fee.grossFee)} />
+      <ValueRow label="Course fee" value={formatRupees(fee.grossFee - fee.transferCharges)} />
+      {fee.transferCharges > 0 && (
+        <ValueRow label="Transfer charges" value={formatRupees(fee.transferCharges)} />
+      )}
       {fee.discount > 0 && (
         <ValueRow label={discountLabel} value={formatRupees(-fee.discount)} color="success" />
       )}

@@ -12,7 +12,7 @@ export function RadioField<Fields extends FieldValues, Values>({
   label,
   hint,
   options,
-}: FieldProps<Fields, Values> & { options: Option[] }): ReactNode {
+}: FieldProps<Fields, Values> & { options: (Option & { description?: string })[] }): ReactNode {
   const { field, fieldState } = useController({ control, name });
   return (
     <FieldFrame label={label} hint={hint} error={fieldState.error?.message}>
@@ -20,6 +20,7 @@ export function RadioField<Fields extends FieldValues, Values>({
         <ChoiceRow
           key={option.value}
           label={option.label}
+          description={option.description}
           isSelected={field.value === option.value}
           onPress={() => field.onChange(option.value)}
         />

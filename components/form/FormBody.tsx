@@ -6,11 +6,13 @@ import { Text } from '@/components/ui/Text';
 import type { ApiForm } from '@/hooks/useApiForm';
 import { DiscardGuard } from './DiscardGuard';
 import { OnlineButton } from './OnlineButton';
+import type { ButtonProps } from '@/components/ui/Button';
 
 interface FormBodyProps<Fields extends FieldValues, Values> extends PropsWithChildren {
   form: ApiForm<Fields, Values>;
   submitLabel: string;
   busyLabel?: string;
+  submitVariant?: ButtonProps['variant'];
   /** Live figures above the button. */
   summary?: ReactNode;
   /** For a single short field: no discard question and no pointer to the errors. */
@@ -22,6 +24,7 @@ export function FormBody<Fields extends FieldValues, Values>({
   form,
   submitLabel,
   busyLabel = 'Saving',
+  submitVariant,
   summary,
   isBrief = false,
   children,
@@ -42,6 +45,7 @@ export function FormBody<Fields extends FieldValues, Values>({
         )}
         <OnlineButton
           label={submitLabel}
+          variant={submitVariant}
           busyLabel={busyLabel}
           isBusy={isSubmitting}
           error={form.submitError}

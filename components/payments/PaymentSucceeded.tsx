@@ -7,35 +7,46 @@ import { ScrollBody } from '@/components/navigation/ScrollBody';
 import { RefundNotices } from '@/components/refunds/RefundNotices';
 import { Button } from '@/components/ui/Button';
 import { Footer } from '@/components/ui/Footer';
-import { Outcome } from '@/components/ui/Outcome';
+import { Outcome, type OutcomeProps } from '@/components/ui/Outcome';
 import { REFUND_REASON_LABELS } from '@/constants/paymentLabels';
 import { PaymentSummary, type PaymentResultProps } from './PaymentSummary';
 import { describePurchase, openReceipt } from './purchases';
+import Ban from 'lucide-react-native/icons/ban';
+import type { PaymentResult } from '@/services/api/generated';
+
+function describeOutcome(payment: PaymentResult): OutcomeProps {
+  const [refund] = payment.refunds;
+  if (payment.isVoid) {
+    return {
+      tone: 'neutral',
+      icon: Ban,
+      title: 'This receipt is void',
+      description: 'The office entered this payment by mistake.',
+    };
+  }
+  if (refund && payment.appliedAmount === 0) {
+    const description = `${REFUND_REASON_LABELS[refund.reason]}. You do not need to do anything.`;
+    return { tone: 'warning', icon: Undo2, title: 'This payment goes back to you', description };
+  }
+  if (payment.enrolment?.status === 'cancelled') {
+    return {
+      tone: 'neutral',
+      icon: Check,
+      title: 'Payment received',
+      description: 'This booking was later cancelled.',
+    };
+  }
+  const title = describePurchase(payment).successTitle;
+  return { tone: 'success', icon: Check, title, description: 'Your receipt is in your profile.' };
+}
 
 export function PaymentSucceeded({ payment }: PaymentResultProps): ReactNode {
   const purchase = describePurchase(payment);
-  const fullRefund = payment.appliedAmount === 0 ? payment.refunds[0] : undefined;
-  const isCancelled = payment.enrolment?.status === 'cancelled';
+
   return (
     <>
       <ScrollBody>
-        {fullRefund ? (
-          <Outcome
-            tone="warning"
-            icon={Undo2}
-            title="This payment goes back to you"
-            description={`${REFUND_REASON_LABELS[fullRefund.reason]}. You do not need to do anything.`}
-          />
-        ) : (
-          <Outcome
-            tone="success"
-            icon={Check}
-            title={isCancelled ? 'Payment received' : purchase.successTitle}
-            description={
-              isCancelled ? 'This booking was later cancelled.' : 'Your receipt is in your profile.'
-            }
-          />
-        )}
+        <Outcome {...describeOutcome(payment)} />
         <PaymentSummary payment={payment}>
           <RefundNotices refunds={payment.refunds} />
           {payment.enrolment && <BalanceNotice enrolment={payment.enrolment} />}

@@ -17,6 +17,7 @@ export function ReceiptRow({ payment }: { payment: Payment }): ReactNode {
       caption={payment.description}
       onPress={() => openReceipt(payment)}
     >
+      {payment.isVoid && <Badge label="Void" tone="error" />}
       {payment.refunds.map(({ id, amount, status }) => (
         <Badge
           key={id}

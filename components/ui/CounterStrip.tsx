@@ -21,6 +21,7 @@ export function CounterStrip({
   counters: Counter[];
   footer?: string;
 }): ReactNode {
+  const isCompact = counters.some((counter) => counter.value.length > 6);
   const columnCount = counters.length === 4 ? 2 : counters.length;
   return (
     <View className="border-2 border-border bg-surface">
@@ -29,6 +30,7 @@ export function CounterStrip({
           <CounterCell
             key={counter.label}
             counter={counter}
+            isCompact={isCompact}
             className={twMerge(
               'items-center gap-1 border-border px-1 py-4',
               columnCount === 2 ? 'w-1/2' : 'flex-1',
@@ -47,13 +49,19 @@ export function CounterStrip({
   );
 }
 
-function CounterCell({ counter, className }: { counter: Counter; className: string }): ReactNode {
+interface CounterCellProps {
+  counter: Counter;
+  isCompact: boolean;
+  className: string;
+}
+
+function CounterCell({ counter, isCompact, className }: CounterCellProps): ReactNode {
   const { icon, value, label, onPress } = counter;
   const cellProps = { className, 'aria-label': `${label}: ${value}` };
   const content = (
     <>
       <Glyph icon={icon} color="emphasis" />
-      <Text variant={value.length > 6 ? 'cardTitle' : 'headline'} className="leading-[32px]">
+      <Text variant={isCompact ? 'cardTitle' : 'headline'} className="leading-[32px]">
         {value}
       </Text>
       <Text variant="badge" color="textSecondary" className="text-center">

@@ -8,7 +8,7 @@ import { usePalette } from '@/hooks/usePalette';
 import { Glyph } from './Glyph';
 import { Text } from './Text';
 
-interface OutcomeProps {
+export interface OutcomeProps {
   tone: Tone;
   icon: LucideIcon;
   title: string;

@@ -21,6 +21,7 @@ import { assessmentRoutes } from './modules/assessments/routes.ts';
 import { olympiadRoutes } from './modules/olympiads/routes.ts';
 import { officeBookingRoutes } from './modules/office-bookings/routes.ts';
 import { reportRoutes } from './modules/reports/routes.ts';
+import { bookingChangeRoutes } from './modules/booking-changes/routes.ts';
 
 export const routes: Route[] = [
   healthRoute,
@@ -45,4 +46,5 @@ export const routes: Route[] = [
   ...olympiadRoutes,
   ...officeBookingRoutes,
   ...reportRoutes,
+  ...bookingChangeRoutes,
 ];

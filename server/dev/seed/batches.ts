@@ -1,6 +1,6 @@
 import { parse } from 'csv-parse/sync';
 import { readFile } from 'node:fs/promises';
-import type { TransactionScope } from '../../src/database/transaction.ts';
+import type { DatabaseScope, TransactionScope } from '../../src/database/transaction.ts';
 import { addDaysToDate, getToday } from '../../src/formats/calendar.ts';
 import { PAISE_PER_RUPEE } from '../../src/formats/money.ts';
 import { selectBatches, type Batch } from '../../src/modules/catalogue/batches.ts';
@@ -66,11 +66,11 @@ export async function seedBatches(transaction: TransactionScope, users: SeedUser
 
 /** A seeded batch of a course, by its position in date order. */
 export function getSeedBatch(
-  transaction: TransactionScope,
+  scope: DatabaseScope,
   courseCode: string,
   batchIndex: number,
 ): Promise<Batch> {
-  return selectBatches(transaction)
+  return selectBatches(scope)
     .where('code', '=', courseCode)
     .orderBy('startDate')
     .offset(batchIndex)

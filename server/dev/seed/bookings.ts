@@ -80,7 +80,7 @@ async function seedBooking(
     coinsUsed: 0,
     expectedNetFee: batch.fee,
   });
-  await claimSeat(transaction, batch.id, 'held');
+  await claimSeat(transaction, enrolment, 'held');
 
   const payments: Payment[] = [];
   for (const amount of amounts) {

@@ -3,7 +3,7 @@ import { isPrintable } from '../pdf/fonts.ts';
 
 const MAX_AMOUNT = 100_000_000;
 
-export const idSchema = z.uuid();
+export const idSchema = z.uuid().toLowerCase();
 
 export const dateSchema = z.iso
   .date('Enter a valid date')

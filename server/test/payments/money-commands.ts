@@ -1,17 +1,26 @@
 import { postWithKey, requestHold, requestPayment } from '../support/booking.ts';
 import { clock, database, gateway, runJobs } from '../support/test-server.ts';
+import {
+  joinWaitlist,
+  leaveWaitlist,
+  requestCancellation,
+  requestOfficeBooking,
+  requestOfficePayment,
+  requestTransfer,
+  requestVoid,
+} from '../support/front-desk.ts';
 
-export function pickItem(items, index) {
+function pickItem(items, index) {
   return items[index % items.length];
 }
 
 /** Picks one of the rows of `table` that satisfy `predicate`, or undefined when there is none. */
-export async function pickRow(table, index, predicate = () => true) {
+async function pickRow(table, index, predicate = () => true) {
   const rows = await database.selectFrom(table).selectAll().orderBy('id').execute();
   return pickItem(rows.filter(predicate), index);
 }
 
-export function getOwner({ students }, row) {
+function getOwner({ students }, row) {
   return students.find((student) => student.id === row.userId);
 }
 
@@ -62,6 +71,55 @@ export const MONEY_COMMANDS = {
     if (variant % 2 === 0) {
       await runJobs();
     }
+  },
+
+  bookAtOffice: ({ admin, students, batches }, index, variant) =>
+    requestOfficeBooking(admin, pickItem(students, index), pickItem(batches, variant), {
+      payment: pickItem(
+        [undefined, { amount: 300_000, method: 'cash' }, { amount: 1_000_000, method: 'cash' }],
+        variant,
+      ),
+    }),
+
+  async payAtOffice({ admin }, index) {
+    const enrolment = await pickRow('enrolments', index, (row) => row.balance > 0);
+    return (
+      enrolment &&
+      requestOfficePayment(
+        admin,
+        enrolment.userId,
+        { kind: 'enrolment', id: enrolment.id },
+        enrolment.balance,
+      )
+    );
+  },
+
+  async voidPayment({ admin }, index) {
+    const payment = await pickRow('payments', index, (row) => row.method === 'cash');
+    return payment && requestVoid(admin, payment);
+  },
+
+  async transferSeat(fixture, index) {
+    const enrolment = await pickRow('enrolments', index, (row) => row.status !== 'cancelled');
+    const target = fixture.batches.find((batch) => batch.id !== enrolment?.batchId);
+    return enrolment && requestTransfer(getOwner(fixture, enrolment), enrolment, target);
+  },
+
+  async cancelSeat(fixture, index) {
+    const enrolment = await pickRow('enrolments', index, (row) => row.status !== 'cancelled');
+    return enrolment && requestCancellation(getOwner(fixture, enrolment), enrolment);
+  },
+
+  joinWaitlist: ({ students, batches }, index, variant) =>
+    joinWaitlist(pickItem(students, index), pickItem(batches, variant)),
+
+  async answerOffer(fixture, index, variant) {
+    const offer = await pickRow('waitlistEntries', index, (row) => row.status === 'offered');
+    const batch = fixture.batches.find(({ id }) => id === offer?.batchId);
+    return (
+      offer &&
+      pickItem([requestHold, requestHold, leaveWaitlist], variant)(getOwner(fixture, offer), batch)
+    );
   },
 
   async sendRefund({ admin }, index, variant) {

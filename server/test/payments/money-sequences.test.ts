@@ -13,10 +13,17 @@ import {
 } from '../support/test-server.ts';
 import { MONEY_COMMANDS } from './money-commands.ts';
 
-const commandNames = [...Object.keys(MONEY_COMMANDS), 'holdSeat', 'holdSeat', 'payOrder'];
+const commandNames = [
+  ...Object.keys(MONEY_COMMANDS),
+  'holdSeat',
+  'holdSeat',
+  'payOrder',
+  'payOrder',
+  'joinWaitlist',
+];
 const sequences = fc.array(fc.tuple(fc.constantFrom(...commandNames), fc.nat(59), fc.nat(59)), {
-  minLength: 20,
-  maxLength: 40,
+  minLength: 40,
+  maxLength: 60,
 });
 
 async function createFixture() {
@@ -36,6 +43,17 @@ async function createFixture() {
   };
 }
 
+async function getReportedCollection(admin) {
+  const { body } = await admin.api.get('/admin/reports/collection?date=2027-02-01');
+  return body.collected;
+}
+
+async function sumValidReceipts() {
+  const { rows } = await pool.query(`select coalesce(sum(amount), 0) as total from payments
+    where status = 'succeeded' and id not in (select payment_id from payment_voids)`);
+  return rows[0].total;
+}
+
 async function getRecordedTotals() {
   const { rows } = await pool.query(`select
     (select coalesce(sum(applied_amount), 0) from payments where method = 'gateway')
@@ -48,12 +66,16 @@ it(
   'accounts for every captured paisa after any sequence of events',
   { timeout: 300_000 },
   async () => {
+    const acceptedCommands = new Set();
     const property = fc.asyncProperty(sequences, async (sequence) => {
       await resetServer();
       const fixture = await createFixture();
 
       for (const [commandName, index, variant] of sequence) {
-        await MONEY_COMMANDS[commandName](fixture, index, variant);
+        const response = await MONEY_COMMANDS[commandName](fixture, index, variant);
+        if (response?.ok) {
+          acceptedCommands.add(commandName);
+        }
       }
       clock.advanceSeconds(3600);
       await runJobs();
@@ -61,8 +83,19 @@ it(
       expect(logLines.filter((line) => line.includes('"level":50'))).toEqual([]);
       expect(await findInvariantViolations(context)).toEqual([]);
       expect(await getRecordedTotals()).toEqual(await gateway.ledger.getTotals());
+      expect(await getReportedCollection(fixture.admin)).toBe(await sumValidReceipts());
     });
 
     await fc.assert(property, { seed: 20270108, numRuns: 25, endOnFailure: true });
+    // Guards against sequences in which every request is refused.
+    expect([...acceptedCommands]).toEqual(
+      expect.arrayContaining([
+        'voidPayment',
+        'transferSeat',
+        'cancelSeat',
+        'answerOffer',
+        'sendRefund',
+      ]),
+    );
   },
 );

@@ -6,17 +6,24 @@ import { calculateDiscount } from '../users/member-discount.ts';
 import { isOpenForBooking, selectBatches, type Batch } from './batches.ts';
 import type { BatchView } from './schemas.ts';
 
-export type LiveBatch = Batch & { lapsedHoldCount: number };
+export type LiveBatch = Batch & { lapsedSeatCount: number };
 
-/** Also counts expired holds that no sweep has released yet, so their seats show as free. */
+/**
+ * Also counts the seats of expired holds and offers that no sweep has released yet and that no one
+ * is waiting for, so that they show as free.
+ */
 export function selectLiveBatches(
   scope: DatabaseScope,
 ): SelectQueryBuilder<DB, 'batches' | 'courses', LiveBatch> {
-  const lapsedHoldCount = sql<number>`(
-    select count(*) from enrolments
-    where batch_id = batches.id and status = 'held' and hold_expires_at <= ${scope.clock.now()}
-  )`;
-  return selectBatches(scope).select(lapsedHoldCount.as('lapsedHoldCount'));
+  const now = scope.clock.now();
+  const lapsedSeatCount = sql<number>`case when seats_held = 0 then 0 else greatest(0,
+    (select count(*) from enrolments
+      where batch_id = batches.id and status = 'held' and hold_expires_at <= ${now})
+    + (select count(*) from waitlist_entries
+      where batch_id = batches.id and status = 'offered' and offer_expires_at <= ${now})
+    - (select count(*) from waitlist_entries where batch_id = batches.id and status = 'waiting')
+  ) end`;
+  return selectBatches(scope).select(lapsedSeatCount.as('lapsedSeatCount'));
 }
 
 export function toBatchView(
@@ -24,7 +31,7 @@ export function toBatchView(
   batch: LiveBatch,
   discountPercent = 0,
 ): BatchView {
-  const seatsHeld = batch.seatsHeld - batch.lapsedHoldCount;
+  const seatsHeld = batch.seatsHeld - batch.lapsedSeatCount;
   const seatsLeft = batch.capacity - batch.seatsTaken - seatsHeld;
   return {
     ...batch,

@@ -1,7 +1,7 @@
 import type { Selectable, SelectQueryBuilder } from 'kysely';
 import type { Batches, DB } from '../../database/generated/tables.ts';
-import type { DatabaseScope } from '../../database/transaction.ts';
-import { NotFoundError } from '../../errors.ts';
+import type { DatabaseScope, TransactionScope } from '../../database/transaction.ts';
+import { BusinessRuleError, NotFoundError } from '../../errors.ts';
 import { formatDate, getToday } from '../../formats/calendar.ts';
 
 export type Batch = Selectable<Batches> & {
@@ -30,6 +30,14 @@ export function getBatch(scope: DatabaseScope, batchId: string): Promise<Batch> 
     .executeTakeFirstOrThrow(() => new NotFoundError('Batch'));
 }
 
+export function lockBatch(transaction: TransactionScope, batchId: string): Promise<Batch> {
+  // FOR UPDATE would deadlock with the foreign-key lock of an enrolment insert.
+  return selectBatches(transaction)
+    .where('batches.id', '=', batchId)
+    .forNoKeyUpdate('batches')
+    .executeTakeFirstOrThrow(() => new NotFoundError('Batch'));
+}
+
 /** Whether students can book online, leaving aside whether a seat is free. */
 export function isOpenForBooking(scope: DatabaseScope, batch: Batch): boolean {
   const isListed = batch.status === 'open' || batch.status === 'full';
@@ -39,4 +47,10 @@ export function isOpenForBooking(scope: DatabaseScope, batch: Batch): boolean {
 /** For example, `BST batch of 1 Mar 2027`. */
 export function formatBatchName(batch: Pick<Batch, 'courseCode' | 'startDate'>): string {
   return `${batch.courseCode} batch of ${formatDate(batch.startDate)}`;
+}
+
+export function assertOpenForBooking(scope: DatabaseScope, batch: Batch): void {
+  if (!isOpenForBooking(scope, batch)) {
+    throw new BusinessRuleError('batch_closed', 'Booking for this batch has closed');
+  }
 }

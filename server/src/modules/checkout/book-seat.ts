@@ -2,13 +2,13 @@ import type { Context } from '../../context.ts';
 import { runIdempotently } from '../../database/idempotency.ts';
 import type { TransactionScope } from '../../database/transaction.ts';
 import { BusinessRuleError, NoSeatsError } from '../../errors.ts';
-import { getBatch, isOpenForBooking, type Batch } from '../catalogue/batches.ts';
+import { assertOpenForBooking, getBatch, type Batch } from '../catalogue/batches.ts';
 import { createEnrolment } from '../enrolments/create-enrolment.ts';
 import { createEnrolmentPayment } from '../enrolments/enrolment-payments.ts';
 import { buildEnrolmentView, toEnrolmentView } from '../enrolments/enrolment-views.ts';
 import { getEnrolment, type Enrolment } from '../enrolments/enrolments.ts';
 import { calculateNextMinPayment } from '../enrolments/pricing.ts';
-import { expireHolds } from '../enrolments/release-holds.ts';
+import { freeExpiredSeats } from '../enrolments/release-holds.ts';
 import { claimSeat } from '../enrolments/seats.ts';
 import {
   assertGatewayExists,
@@ -38,7 +38,7 @@ export async function bookSeat(
   if (input.expectedNetFee > 0) {
     assertGatewayExists(context);
   }
-  await expireHolds(context, { userId: input.userId, batchId: input.batchId });
+  await freeExpiredSeats(context, input);
   const { resourceId, created: hold } = await runIdempotently(
     context,
     idempotencyKey,
@@ -76,17 +76,11 @@ async function holdSeat(
     amount > 0 ? await createEnrolmentPayment(transaction, { enrolment, batch }, { amount }) : null;
 
   // Last, so that the contended batch row is locked only for the commit.
-  if (!(await claimSeat(transaction, batchId, payment ? 'held' : 'taken'))) {
+  if (!(await claimSeat(transaction, enrolment, payment ? 'held' : 'taken'))) {
     assertOpenForBooking(transaction, await getBatch(transaction, batchId));
     throw new NoSeatsError();
   }
   return { enrolment, batch, payment };
-}
-
-function assertOpenForBooking(transaction: TransactionScope, batch: Batch): void {
-  if (!isOpenForBooking(transaction, batch)) {
-    throw new BusinessRuleError('batch_closed', 'Booking for this batch has closed');
-  }
 }
 
 async function assertBelowHoldLimit(transaction: TransactionScope, userId: string): Promise<void> {

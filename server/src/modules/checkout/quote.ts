@@ -4,21 +4,29 @@ import { calculateMaxCoins } from '../coins/coins.ts';
 import { buildEnrolmentView, getBalanceDueDate } from '../enrolments/enrolment-views.ts';
 import { findActiveEnrolment } from '../enrolments/enrolments.ts';
 import { calculateMinPayment } from '../enrolments/pricing.ts';
-import { expireHolds } from '../enrolments/release-holds.ts';
+import { freeExpiredSeats } from '../enrolments/release-holds.ts';
 import { calculateDiscount, getDiscountPercent } from '../users/member-discount.ts';
 import { getUser } from '../users/users.ts';
 import type { Quote } from './schemas.ts';
 import { listBookingWarnings } from './warnings.ts';
+import { getCancellationPolicy } from '../institute/cancellation-policy.ts';
+import { findActiveEntry, type UserBatch } from '../waitlist/waitlist-entries.ts';
 
-export async function getQuote(context: Context, userId: string, batchId: string): Promise<Quote> {
-  await expireHolds(context, { userId });
-  const [student, batch, activeEnrolment] = await Promise.all([
+export async function getQuote(
+  context: Context,
+  { userId, batchId }: UserBatch,
+  concession = 0,
+): Promise<Quote> {
+  await freeExpiredSeats(context, { userId, batchId });
+  const [student, batch, activeEnrolment, waitlistEntry, cancellationPolicy] = await Promise.all([
     getUser(context, userId),
     getBatchView(context, batchId),
     findActiveEnrolment(context, userId, batchId),
+    findActiveEntry(context, { userId, batchId }),
+    getCancellationPolicy(context),
   ]);
   const discountPercent = await getDiscountPercent(context, student);
-  const discount = calculateDiscount(batch.fee, discountPercent);
+  const discount = calculateDiscount(batch.fee, discountPercent, concession);
   return {
     batch,
     grossFee: batch.fee,
@@ -29,6 +37,8 @@ export async function getQuote(context: Context, userId: string, batchId: string
     minPayment: calculateMinPayment(batch.minPayment, batch.fee - discount),
     balanceDueDate: getBalanceDueDate(batch.startDate),
     warnings: await listBookingWarnings(context, userId, batch),
+    cancellationPolicy,
+    offerExpiresAt: waitlistEntry?.offerExpiresAt ?? null,
     canPayOnline: context.paymentGateway !== undefined,
     activeEnrolment: activeEnrolment ? await buildEnrolmentView(context, activeEnrolment) : null,
   };

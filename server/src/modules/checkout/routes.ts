@@ -20,7 +20,22 @@ export const checkoutRoutes = [
       params: z.object({ batchId: idSchema }),
       response: quoteSchema,
     },
-    ({ context, user, params }) => getQuote(context, user.id, params.batchId),
+    ({ context, user, params }) => getQuote(context, { ...params, userId: user.id }),
+  ),
+
+  defineRoute(
+    {
+      method: 'get',
+      path: '/admin/students/{userId}/quotes/{batchId}',
+      operationId: 'getOfficeQuote',
+      access: 'admin',
+      params: z.object({ userId: idSchema, batchId: idSchema }),
+      query: z.object({
+        concession: z.coerce.number().int().min(0).default(0).meta({ type: 'integer' }),
+      }),
+      response: quoteSchema,
+    },
+    ({ context, params, query }) => getQuote(context, params, query.concession),
   ),
 
   defineRoute(

@@ -1,8 +1,9 @@
 import { z } from 'zod';
-import { dateSchema, idSchema, paiseSchema } from '../../http/schemas.ts';
+import { dateSchema, idSchema, instantSchema, paiseSchema } from '../../http/schemas.ts';
 import { batchSchema } from '../catalogue/schemas.ts';
 import { enrolmentSchema } from '../enrolments/schemas.ts';
 import { paymentSchema } from '../payments/schemas.ts';
+import { cancellationPolicySchema } from '../institute/cancellation-policy.ts';
 
 export const quoteSchema = z
   .object({
@@ -16,6 +17,10 @@ export const quoteSchema = z
     balanceDueDate: dateSchema,
     warnings: z.array(z.string()),
     canPayOnline: z.boolean(),
+    cancellationPolicy: cancellationPolicySchema,
+    offerExpiresAt: instantSchema
+      .nullable()
+      .meta({ description: 'Set while the waitlist keeps a seat for the student.' }),
     activeEnrolment: z.union([enrolmentSchema, z.null()]),
   })
   .meta({ id: 'Quote' });

@@ -90,7 +90,7 @@ async function reviveEnrolment(
     student.erasedAt === null &&
     isOpenForBooking(transaction, batch) &&
     !(await findActiveEnrolment(transaction, student.id, batch.id));
-  if (!isRevivable || !(await claimSeat(transaction, batch.id, 'taken'))) {
+  if (!isRevivable || !(await claimSeat(transaction, enrolment, 'taken'))) {
     return undefined;
   }
 

@@ -15,6 +15,9 @@ interface NewEnrolment {
   /** Locked by the caller. */
   student: User;
   batch: Batch;
+  /** An office discount, taken after the member discount and before coins. */
+  concession?: number;
+  concessionReason?: string;
   coinsUsed: number;
   expectedNetFee: number;
 }
@@ -27,11 +30,18 @@ export async function createEnrolment(
   transaction: TransactionScope,
   newEnrolment: NewEnrolment,
 ): Promise<Enrolment> {
-  const { id, student, batch, coinsUsed } = newEnrolment;
+  const { id, student, batch, coinsUsed, concession, concessionReason } = newEnrolment;
   if (student.erasedAt) {
     throw new NotFoundError('User');
   }
-  const discount = calculateDiscount(batch.fee, await getDiscountPercent(transaction, student));
+  if (concession && concession > batch.fee) {
+    throw new FieldRuleError('concession_too_large', 'concession', 'That is more than the fee');
+  }
+  const discount = calculateDiscount(
+    batch.fee,
+    await getDiscountPercent(transaction, student),
+    concession,
+  );
   assertExpectedPrice(newEnrolment, batch.fee - discount);
 
   const now = transaction.clock.now();
@@ -46,6 +56,7 @@ export async function createEnrolment(
       discount,
       coinsUsed,
       minPayment: batch.minPayment,
+      concessionReason,
       status: isFree ? 'paid' : 'held',
       holdExpiresAt: isFree ? null : addMinutes(now, HOLD_MINUTES),
       createdAt: now,

@@ -17,6 +17,12 @@ export function createEnrolmentPayment(
   if (enrolment.status === 'cancelled') {
     throw new BusinessRuleError('enrolment_cancelled', 'This seat is no longer held. Book again.');
   }
+  if (batch.status === 'cancelled') {
+    throw new BusinessRuleError(
+      'batch_cancelled',
+      'This batch is cancelled. Choose a transfer or a refund.',
+    );
+  }
   if (enrolment.balance === 0) {
     throw new BusinessRuleError('nothing_due', 'This fee is already paid in full');
   }

@@ -7,6 +7,7 @@ import type { RefundView } from '../payments/schemas.ts';
 import type { Enrolment } from './enrolments.ts';
 import { calculateNextMinPayment } from './pricing.ts';
 import type { EnrolmentView } from './schemas.ts';
+import { getStudentChangeRights } from './change-rules.ts';
 
 /** The payments and refunds of one or more enrolments, oldest first. */
 interface PaymentHistory {
@@ -24,12 +25,15 @@ export function toEnrolmentView(
   { payments, refunds }: PaymentHistory,
 ): EnrolmentView {
   const balanceDueDate = getBalanceDueDate(batch.startDate);
+  const isBatchCancelled = batch.status === 'cancelled';
   return {
     ...enrolment,
     batch,
     minPayment: calculateNextMinPayment(enrolment),
     balanceDueDate,
-    isOverdue: enrolment.balance > 0 && getToday(scope.clock) > balanceDueDate,
+    ...getStudentChangeRights(scope, enrolment, batch),
+    isBatchCancelled,
+    isOverdue: !isBatchCancelled && enrolment.balance > 0 && getToday(scope.clock) > balanceDueDate,
     latestPayment: payments.findLast((payment) => payment.enrolmentId === enrolment.id) ?? null,
     refunds: refunds.filter((refund) => refund.enrolmentId === enrolment.id),
     serverTime: scope.clock.now(),

@@ -9,6 +9,8 @@ import { changeCoinBalance } from '../coins/coins.ts';
 import { lockUser } from '../users/users.ts';
 import { getEnrolment, getOwnEnrolment, updateEnrolment, type Enrolment } from './enrolments.ts';
 import { releaseSeat } from './seats.ts';
+import { expireOffers } from './waitlist-changes.ts';
+import type { UserBatch } from '../waitlist/waitlist-entries.ts';
 
 /** Cancels an active enrolment, returns its coins and frees its seat. Needs the user's lock. */
 export async function markEnrolmentCancelled(
@@ -57,7 +59,7 @@ export function releaseHold(
  */
 export async function expireHolds(
   scope: DatabaseScope,
-  filter?: { userId: string; batchId?: string } | { batchId: string },
+  filter?: { userId: string; batchId?: string },
 ): Promise<void> {
   let query = scope.database
     .selectFrom('enrolments')
@@ -68,12 +70,30 @@ export async function expireHolds(
     query = query.where((eb) => eb.or(filter));
   }
 
-  for (const hold of await query.execute()) {
+  await cancelHolds(scope, await query.execute(), 'hold_expired');
+}
+
+/** Releases whatever has expired and could stand between this user and a seat in this batch. */
+export async function freeExpiredSeats(
+  scope: DatabaseScope,
+  { userId, batchId }: UserBatch,
+): Promise<void> {
+  await expireHolds(scope, { userId, batchId });
+  await expireOffers(scope, batchId);
+}
+
+/** Cancels each hold in a transaction of its own, unless it has been paid meanwhile. */
+export async function cancelHolds(
+  scope: DatabaseScope,
+  holds: Pick<Enrolment, 'id' | 'userId'>[],
+  cancelReason: CancelReason,
+): Promise<void> {
+  for (const hold of holds) {
     await runInTransaction(scope, async (transaction) => {
       await lockUser(transaction, hold.userId);
       const enrolment = await getEnrolment(transaction, hold.id);
       if (enrolment.status === 'held') {
-        await markEnrolmentCancelled(transaction, enrolment, 'hold_expired');
+        await markEnrolmentCancelled(transaction, enrolment, cancelReason);
       }
     });
   }

@@ -1,10 +1,15 @@
 import { defineRoute } from '../../http/route.ts';
-import { createPageSchema, pageQuerySchema } from '../../http/schemas.ts';
+import { createPageSchema, idSchema, pageQuerySchema } from '../../http/schemas.ts';
 import { assertOwnerOrAdmin } from '../auth/ownership.ts';
 import { buildEnrolmentView, listEnrolments } from './enrolment-views.ts';
 import { getEnrolment } from './enrolments.ts';
-import { expireHolds, releaseHold } from './release-holds.ts';
+import { expireHolds, freeExpiredSeats, releaseHold } from './release-holds.ts';
 import { enrolmentParamsSchema, enrolmentSchema } from './schemas.ts';
+import { z } from 'zod';
+import { toSinglePage } from '../../database/paging.ts';
+import { runInTransaction } from '../../database/transaction.ts';
+import { listWaitlistEntries, waitlistEntrySchema } from '../waitlist/waitlist-views.ts';
+import { joinWaitlist, leaveWaitlist } from './waitlist-changes.ts';
 
 export const enrolmentRoutes = [
   defineRoute(
@@ -48,5 +53,45 @@ export const enrolmentRoutes = [
       params: enrolmentParamsSchema,
     },
     ({ context, user, params }) => releaseHold(context, user.id, params.enrolmentId),
+  ),
+
+  defineRoute(
+    {
+      method: 'get',
+      path: '/waitlist-entries',
+      operationId: 'listWaitlistEntries',
+      access: 'user',
+      response: createPageSchema(waitlistEntrySchema),
+    },
+    async ({ context, user }) => toSinglePage(await listWaitlistEntries(context, user.id)),
+  ),
+
+  defineRoute(
+    {
+      method: 'put',
+      path: '/batches/{batchId}/waitlist-entry',
+      operationId: 'joinWaitlist',
+      access: 'user',
+      params: z.object({ batchId: idSchema }),
+    },
+    async ({ context, user, params }) => {
+      const userBatch = { ...params, userId: user.id };
+      await freeExpiredSeats(context, userBatch);
+      await joinWaitlist(context, userBatch);
+    },
+  ),
+
+  defineRoute(
+    {
+      method: 'delete',
+      path: '/batches/{batchId}/waitlist-entry',
+      operationId: 'leaveWaitlist',
+      access: 'user',
+      params: z.object({ batchId: idSchema }),
+    },
+    ({ context, user, params }) =>
+      runInTransaction(context, (transaction) =>
+        leaveWaitlist(transaction, { ...params, userId: user.id }),
+      ),
   ),
 ];

@@ -28,6 +28,7 @@ export const enrolmentSchema = z
       .enum(['hold_expired', 'hold_released', 'by_student', 'by_office', 'batch_cancelled'])
       .nullable(),
     grossFee: z.int(),
+    transferCharges: z.int().meta({ description: 'Included in grossFee.' }),
     discount: z.int(),
     coinsUsed: z.int(),
     netFee: z.int(),
@@ -36,6 +37,10 @@ export const enrolmentSchema = z
     minPayment: z.int().meta({ description: 'The smallest amount that the next payment can be.' }),
     balanceDueDate: dateSchema,
     isOverdue: z.boolean(),
+    isBatchCancelled: z.boolean(),
+    canCancel: z.boolean(),
+    canTransfer: z.boolean(),
+    cancellationCharge: z.int().nullable(),
     latestPayment: z
       .object({ id: idSchema, status: paymentStatusSchema, amount: z.int() })
       .nullable(),

@@ -1,52 +1,57 @@
-import { sql } from 'kysely';
+import { addHours, min } from 'date-fns';
 import type { BatchStatus } from '../../database/generated/tables.ts';
 import type { TransactionScope } from '../../database/transaction.ts';
+import { formatInstant, getStartOfDate } from '../../formats/calendar.ts';
+import { formatBatchName, getBatch, isOpenForBooking, lockBatch } from '../catalogue/batches.ts';
+import { notifyUser } from '../notifications/create-notification.ts';
+import {
+  findActiveEntry,
+  findFirstWaitingEntry,
+  markEntryClosed,
+  markEntryOffered,
+  type UserBatch,
+  type WaitlistEntry,
+} from '../waitlist/waitlist-entries.ts';
+import { changeSeatCounters } from './seat-counters.ts';
 
-export type SeatKind = 'held' | 'taken';
+const OFFER_HOURS = 12;
 
-interface SeatChange {
-  held?: number;
-  taken?: number;
-  /** Makes the change only if the batch has one of these statuses. */
-  requiredStatuses?: BatchStatus[];
-}
+/** The office can also fill a batch that is closed to online booking. */
+export const OFFICE_BOOKABLE_STATUSES: BatchStatus[] = ['open', 'full', 'closed'];
 
-/**
- * The only writer of the seat counters. One conditional UPDATE checks the capacity and moves the
- * batch between `open` and `full`. Returns whether the change was made.
- */
-async function changeSeatCounters(
+type SeatKind = 'held' | 'taken';
+
+/** Takes the seat that the waitlist offered this user, or else a free one. False if there is none. */
+export async function claimSeat(
   transaction: TransactionScope,
-  batchId: string,
-  { held = 0, taken = 0, requiredStatuses }: SeatChange,
-): Promise<boolean> {
-  const seatsLeft = sql<number>`capacity - seats_taken - seats_held - ${held + taken}`;
-  let update = transaction.database
-    .updateTable('batches')
-    .set({
-      seatsHeld: sql`seats_held + ${held}`,
-      seatsTaken: sql`seats_taken + ${taken}`,
-      status: sql`case
-        when status not in ('open', 'full') then status
-        when ${seatsLeft} = 0 then 'full'
-        else 'open' end`,
-    })
-    .where('id', '=', batchId)
-    .where(seatsLeft, '>=', 0);
-  if (requiredStatuses) {
-    update = update.where('status', 'in', requiredStatuses);
-  }
-  const { numUpdatedRows } = await update.executeTakeFirst();
-  return numUpdatedRows > 0;
-}
-
-/** Returns false when the batch is not open or has no free seat. */
-export function claimSeat(
-  transaction: TransactionScope,
-  batchId: string,
+  claimant: UserBatch,
   kind: SeatKind,
+  requiredStatuses: BatchStatus[] = ['open', 'full'],
 ): Promise<boolean> {
-  return changeSeatCounters(transaction, batchId, { [kind]: 1, requiredStatuses: ['open'] });
+  const entry = await lockActiveEntry(transaction, claimant);
+  // An offered seat already counts as held.
+  const offeredCount = entry?.status === 'offered' ? 1 : 0;
+  const change = kind === 'held' ? { held: 1 - offeredCount } : { held: -offeredCount, taken: 1 };
+  const isClaimed = await changeSeatCounters(transaction, claimant.batchId, {
+    ...change,
+    requiredStatuses,
+  });
+  if (isClaimed && entry) {
+    await markEntryClosed(transaction, entry.id, 'used');
+  }
+  return isClaimed;
+}
+
+/** Locks the batch only if the user is on its waitlist, which few are. */
+export async function lockActiveEntry(
+  transaction: TransactionScope,
+  userBatch: UserBatch,
+): Promise<WaitlistEntry | undefined> {
+  if (!(await findActiveEntry(transaction, userBatch))) {
+    return undefined;
+  }
+  await lockBatch(transaction, userBatch.batchId);
+  return findActiveEntry(transaction, userBatch);
 }
 
 export async function confirmHeldSeat(
@@ -62,4 +67,38 @@ export async function releaseSeat(
   kind: SeatKind,
 ): Promise<void> {
   await changeSeatCounters(transaction, batchId, { [kind]: -1 });
+  await offerFreeSeats(transaction, batchId);
+}
+
+/** Offers each free seat to the next user on the waitlist. Needs the batch's lock. */
+export async function offerFreeSeats(
+  transaction: TransactionScope,
+  batchId: string,
+): Promise<void> {
+  let entry = await findFirstWaitingEntry(transaction, batchId);
+  while (entry && (await offerSeat(transaction, entry))) {
+    entry = await findFirstWaitingEntry(transaction, batchId);
+  }
+}
+
+async function offerSeat(transaction: TransactionScope, entry: WaitlistEntry): Promise<boolean> {
+  const batch = await getBatch(transaction, entry.batchId);
+  if (
+    !isOpenForBooking(transaction, batch) ||
+    !(await changeSeatCounters(transaction, batch.id, { held: 1 }))
+  ) {
+    return false;
+  }
+  const expiresAt = min([
+    addHours(transaction.clock.now(), OFFER_HOURS),
+    getStartOfDate(batch.startDate),
+  ]);
+  await markEntryOffered(transaction, entry.id, expiresAt);
+  await notifyUser(transaction, entry.userId, {
+    topic: 'batch',
+    title: 'A seat is free for you',
+    body: `We are keeping a seat in the ${formatBatchName(batch)} for you until ${formatInstant(expiresAt)}.`,
+    link: `/checkout/${batch.id}`,
+  });
+  return true;
 }

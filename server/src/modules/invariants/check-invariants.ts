@@ -17,21 +17,24 @@ const INVARIANTS: Record<string, RawBuilder<Comparison>> = {
     group by batches.id`,
 
   'seatsHeld of batch': sql`
-    select batches.id, seats_held as stored, count(enrolments.id) as expected
-    from batches
-    left join enrolments on batch_id = batches.id and enrolments.status = 'held'
-    group by batches.id`,
+    select id, seats_held as stored,
+      (select count(*) from enrolments where batch_id = batches.id and status = 'held')
+      + (select count(*) from waitlist_entries where batch_id = batches.id and status = 'offered')
+      as expected
+    from batches`,
 
   'paid of enrolment': sql`
     select enrolments.id, paid as stored, coalesce(sum(applied_amount), 0) as expected
     from enrolments
     left join payments on enrolment_id = enrolments.id
+      and payments.id not in (select payment_id from payment_voids)
     group by enrolments.id`,
 
   'balance of enrolment': sql`
     select enrolments.id, balance as stored, net_fee - coalesce(sum(applied_amount), 0) as expected
     from enrolments
     left join payments on enrolment_id = enrolments.id
+      and payments.id not in (select payment_id from payment_voids)
     where enrolments.status <> 'cancelled'
     group by enrolments.id`,
 

@@ -1,6 +1,12 @@
 import type { TransactionScope } from '../../database/transaction.ts';
 import { BusinessRuleError } from '../../errors.ts';
-import { addMonthsToDate, getToday } from '../../formats/calendar.ts';
+import {
+  addDaysToDate,
+  addMonthsToDate,
+  countDaysBetween,
+  getToday,
+  toDate,
+} from '../../formats/calendar.ts';
 import { formatRupees } from '../../formats/money.ts';
 import { getMembershipPlan } from '../institute/membership-plan.ts';
 import type { PaymentApplication } from '../payments/payment-application.ts';
@@ -45,10 +51,38 @@ export async function applyMembershipPayment(
   const today = getToday(transaction.clock);
   const startDate =
     student.memberUntil && student.memberUntil > today ? student.memberUntil : today;
+  const memberUntil = addMonthsToDate(startDate, payment.membershipMonths);
+  await setMemberUntil(transaction, student.id, memberUntil);
   await transaction.database
-    .updateTable('users')
-    .set({ memberUntil: addMonthsToDate(startDate, payment.membershipMonths) })
-    .where('id', '=', student.id)
+    .updateTable('payments')
+    .set({ membershipDays: countDaysBetween(startDate, memberUntil) })
+    .where('id', '=', payment.id)
     .execute();
   return { appliedAmount: payment.amount, refundReason: 'excess_payment' };
+}
+
+/** Takes off the days that a voided payment added. Needs the user's lock. */
+export async function reverseMembershipPayment(
+  transaction: TransactionScope,
+  student: User,
+  payment: Payment,
+): Promise<void> {
+  if (!student.memberUntil || payment.membershipDays === null) {
+    return;
+  }
+  const memberUntil = addDaysToDate(student.memberUntil, -payment.membershipDays);
+  const hadOtherMembership = memberUntil > toDate(payment.createdAt);
+  await setMemberUntil(transaction, student.id, hadOtherMembership ? memberUntil : null);
+}
+
+async function setMemberUntil(
+  transaction: TransactionScope,
+  userId: string,
+  memberUntil: string | null,
+): Promise<void> {
+  await transaction.database
+    .updateTable('users')
+    .set({ memberUntil })
+    .where('id', '=', userId)
+    .execute();
 }

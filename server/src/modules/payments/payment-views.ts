@@ -5,12 +5,13 @@ import type { PaymentView, RefundView } from './schemas.ts';
 
 function toPaymentView(
   payment: Payment,
-  receiptNo: string | null,
+  { receiptNo, voidedAt }: { receiptNo: string | null; voidedAt: Date | null },
   refunds: RefundView[],
 ): PaymentView {
   return {
     ...payment,
     receiptNo,
+    isVoid: voidedAt !== null,
     receiptPdfPath: receiptNo && `/payments/${payment.id}/receipt`,
     refunds: refunds.filter((refund) => refund.paymentId === payment.id),
   };
@@ -30,14 +31,15 @@ export async function buildPaymentView(
   payment: Payment,
 ): Promise<PaymentView> {
   if (payment.status !== 'succeeded') {
-    return toPaymentView(payment, null, []);
+    return toPaymentView(payment, { receiptNo: null, voidedAt: null }, []);
   }
-  const { receiptNo } = await scope.database
+  const receipt = await scope.database
     .selectFrom('receipts')
-    .select('receiptNo')
-    .where('paymentId', '=', payment.id)
+    .leftJoin('paymentVoids', 'paymentVoids.paymentId', 'receipts.paymentId')
+    .select(['receiptNo', 'voidedAt'])
+    .where('receipts.paymentId', '=', payment.id)
     .executeTakeFirstOrThrow();
-  return toPaymentView(payment, receiptNo, await listRefunds(scope, [payment.id]));
+  return toPaymentView(payment, receipt, await listRefunds(scope, [payment.id]));
 }
 
 /** Lists the user's succeeded payments, newest first. */
@@ -49,8 +51,9 @@ export async function listReceipts(
   const query = scope.database
     .selectFrom('payments')
     .innerJoin('receipts', 'receipts.paymentId', 'payments.id')
+    .leftJoin('paymentVoids', 'paymentVoids.paymentId', 'payments.id')
     .selectAll('payments')
-    .select('receiptNo')
+    .select(['receiptNo', 'voidedAt'])
     .where('userId', '=', userId);
   const { items, nextCursor } = await fetchPage(
     query,
@@ -62,7 +65,7 @@ export async function listReceipts(
     items.map((payment) => payment.id),
   );
   return {
-    items: items.map((payment) => toPaymentView(payment, payment.receiptNo, refunds)),
+    items: items.map((row) => toPaymentView(row, row, refunds)),
     nextCursor,
   };
 }

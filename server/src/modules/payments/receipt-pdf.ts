@@ -21,8 +21,10 @@ export async function renderReceiptPdf(
 ): Promise<FileResponse> {
   const receipt = await scope.database
     .selectFrom('receipts')
-    .selectAll()
-    .where('paymentId', '=', payment.id)
+    .leftJoin('paymentVoids', 'paymentVoids.paymentId', 'receipts.paymentId')
+    .selectAll('receipts')
+    .select('voidedAt')
+    .where('receipts.paymentId', '=', payment.id)
     .executeTakeFirstOrThrow(() => new NotFoundError('Receipt'));
   const content = await renderPdf({ title: `Receipt ${receipt.receiptNo}` }, (document) => {
     drawLetterhead(document, receipt);
@@ -34,6 +36,9 @@ export async function renderReceiptPdf(
       LEFT,
       776,
     );
+    if (receipt.voidedAt) {
+      drawVoidStamp(document);
+    }
   });
   return { contentType: PDF_MEDIA_TYPE, fileName: `${receipt.receiptNo}.pdf`, content };
 }
@@ -44,9 +49,15 @@ function listDetails(receipt: Receipt, payment: Payment): [string, string | null
     ['For', payment.description],
     ['Paid on', payment.paidAt && formatInstant(payment.paidAt)],
     ['Method', METHOD_LABELS[payment.method]],
-    ['Reference', payment.gatewayRef],
+    ['Reference', payment.gatewayRef ?? payment.reference],
     ['Balance to pay', receipt.balanceAfter === null ? null : formatRupees(receipt.balanceAfter)],
   ];
+}
+
+function drawVoidStamp(document: PdfDocument): void {
+  document.rotate(-25, { origin: [document.page.width / 2, 380] });
+  document.font('bold').fontSize(140).fillColor(PDF_COLORS.error, 0.4);
+  document.text('VOID', LEFT, 290, { width: WIDTH, align: 'center' });
 }
 
 function drawLetterhead(document: PdfDocument, receipt: Receipt): void {

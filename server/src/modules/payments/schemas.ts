@@ -42,6 +42,7 @@ export const paymentSchema = z
     checkoutUrl: z.string().nullable(),
     receiptNo: z.string().nullable(),
     receiptPdfPath: z.string().nullable(),
+    isVoid: z.boolean(),
     refunds: z.array(refundSchema),
     paidAt: instantSchema.nullable(),
     createdAt: instantSchema,

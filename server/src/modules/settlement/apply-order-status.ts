@@ -3,7 +3,7 @@ import type { Context } from '../../context.ts';
 import { runInTransaction } from '../../database/transaction.ts';
 import { formatRupees } from '../../formats/money.ts';
 import { getEnrolment } from '../enrolments/enrolments.ts';
-import { expireHolds } from '../enrolments/release-holds.ts';
+import { freeExpiredSeats } from '../enrolments/release-holds.ts';
 import { notifyAdmins } from '../notifications/create-notification.ts';
 import { markPaymentFailed, type Payment } from '../payments/payments.ts';
 import { settlePayment } from './settle-payment.ts';
@@ -35,7 +35,7 @@ export async function applyOrderStatus(context: Context, order: OrderStatus): Pr
 async function freeSeatsForLatePayment(context: Context, payment: Payment): Promise<void> {
   const enrolment = payment.enrolmentId ? await getEnrolment(context, payment.enrolmentId) : null;
   if (enrolment?.cancelReason === 'hold_expired') {
-    await expireHolds(context, { batchId: enrolment.batchId });
+    await freeExpiredSeats(context, enrolment);
   }
 }
 

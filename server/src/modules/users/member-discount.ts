@@ -23,8 +23,12 @@ export async function getDiscountPercent(
   return plan.discountPercent;
 }
 
-export function calculateDiscount(grossFee: number, discountPercent: number): number {
-  const discount = Math.round((grossFee * discountPercent) / 100);
+export function calculateDiscount(
+  grossFee: number,
+  discountPercent: number,
+  concession = 0,
+): number {
+  const discount = Math.round((grossFee * discountPercent) / 100) + concession;
   // No gateway collects less than ₹1, so such a remainder is waived.
   return grossFee - discount < PAISE_PER_RUPEE ? grossFee : discount;
 }

@@ -1,0 +1,28 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { RosterList } from '@/components/front-desk/RosterList';
+import { FlowScreen } from '@/components/navigation/FlowScreen';
+import { ExportButton } from '@/components/reports/ExportButton';
+import { useRoster } from '@/hooks/front-desk/useRoster';
+
+export default function RosterScreen(): ReactNode {
+  const { batchId } = useLocalSearchParams<{ batchId: string }>();
+  const query = useRoster(batchId);
+  const batch = query.data?.batch;
+  return (
+    <FlowScreen
+      overline="Batch"
+      title="Roster"
+      action={
+        batch && (
+          <ExportButton
+            path={`/admin/batches/${batch.id}/roster/export`}
+            baseName={`roster-${batch.courseCode}-${batch.startDate}`}
+          />
+        )
+      }
+    >
+      <RosterList query={query} />
+    </FlowScreen>
+  );
+}

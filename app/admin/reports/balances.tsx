@@ -1,0 +1,44 @@
+import { router } from 'expo-router';
+import HandCoins from 'lucide-react-native/icons/hand-coins';
+import type { ReactNode } from 'react';
+import { FlowScreen } from '@/components/navigation/FlowScreen';
+import { QueryList } from '@/components/query/QueryList';
+import { ExportButton } from '@/components/reports/ExportButton';
+import { Badge } from '@/components/ui/Badge';
+import { ListRow } from '@/components/ui/ListRow';
+import { Text } from '@/components/ui/Text';
+import { useBalances } from '@/hooks/reports/useReports';
+import { formatDate } from '@/utils/dates';
+import { formatRupees } from '@/utils/money';
+
+export default function BalancesReportScreen(): ReactNode {
+  return (
+    <FlowScreen
+      overline="Reports"
+      title="Balances due"
+      action={<ExportButton path="/admin/reports/balances/export" baseName="balances" />}
+    >
+      <QueryList
+        query={useBalances()}
+        getKey={(line) => line.enrolmentId}
+        getSectionTitle={(line) => `${formatDate(line.startDate)} · ${line.courseCode}`}
+        renderItem={(line) => (
+          <ListRow
+            title={line.studentName}
+            caption={line.mobile ?? undefined}
+            trailing={<Text variant="rowTitle">{formatRupees(line.balance)}</Text>}
+            className="py-3"
+            onPress={() => router.push(`/admin/students/${line.userId}`)}
+          >
+            {line.isOverdue && <Badge label="Overdue" tone="error" />}
+          </ListRow>
+        )}
+        empty={{
+          icon: HandCoins,
+          title: 'No balances due',
+          description: 'Every confirmed seat is paid in full.',
+        }}
+      />
+    </FlowScreen>
+  );
+}

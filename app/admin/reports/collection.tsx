@@ -1,0 +1,28 @@
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { DateInput } from '@/components/form/DateInput';
+import { FlowScreen } from '@/components/navigation/FlowScreen';
+import { CollectionList } from '@/components/reports/CollectionList';
+import { ExportButton } from '@/components/reports/ExportButton';
+import { getToday } from '@/utils/dates';
+
+export default function CollectionReportScreen(): ReactNode {
+  const [date, setDate] = useState(getToday);
+  return (
+    <FlowScreen
+      overline="Reports"
+      title="Day's collection"
+      action={
+        <ExportButton
+          path={`/admin/reports/collection/export?date=${date}`}
+          baseName={`collection-${date}`}
+        />
+      }
+    >
+      <View className="p-4 pb-2">
+        <DateInput label="Day" value={date} maxDate={getToday()} onChange={setDate} />
+      </View>
+      <CollectionList date={date} />
+    </FlowScreen>
+  );
+}

@@ -1,0 +1,11 @@
+import type { ReactNode } from 'react';
+import { StudentForm } from '@/components/front-desk/StudentForm';
+import { FlowScreen } from '@/components/navigation/FlowScreen';
+
+export default function NewStudentScreen(): ReactNode {
+  return (
+    <FlowScreen overline="Front desk" title="New student">
+      <StudentForm />
+    </FlowScreen>
+  );
+}

@@ -1,0 +1,51 @@
+import { useEffect, type ReactNode } from 'react';
+import { useFormContext, useWatch } from 'react-hook-form';
+import { BatchField } from '@/components/catalogue/BatchField';
+import { SelectField } from '@/components/form/SelectField';
+import { QueryView } from '@/components/query/QueryView';
+import { useCourse, useCourses } from '@/hooks/catalogue/useCourses';
+
+interface CourseBatchInput {
+  courseId: string;
+  batchId: string;
+}
+
+/** Needs a `FormProvider` whose form has `courseId` and `batchId`. */
+export function CourseBatchFields(): ReactNode {
+  const { control, setValue } = useFormContext<CourseBatchInput>();
+  const courseId = useWatch({ control, name: 'courseId' });
+  const query = useCourses();
+
+  // Otherwise a batch of the previous course would stay selected, unseen.
+  useEffect(() => setValue('batchId', ''), [courseId, setValue]);
+
+  return (
+    <>
+      <QueryView query={query}>
+        {(courses) => (
+          <SelectField
+            control={control}
+            name="courseId"
+            label="Course"
+            emptyLabel="Choose a course"
+            options={courses
+              .map((course) => ({ value: course.id, label: `${course.code}: ${course.name}` }))
+              .sort((left, right) => left.label.localeCompare(right.label))}
+          />
+        )}
+      </QueryView>
+      {courseId !== '' && <BatchChoice courseId={courseId} />}
+    </>
+  );
+}
+
+function BatchChoice({ courseId }: { courseId: string }): ReactNode {
+  const { control } = useFormContext<CourseBatchInput>();
+  return (
+    <QueryView query={useCourse(courseId)}>
+      {(course) => (
+        <BatchField control={control} name="batchId" label="Batch" batches={course.batches} />
+      )}
+    </QueryView>
+  );
+}

@@ -1,0 +1,46 @@
+import { router } from 'expo-router';
+import UserRound from 'lucide-react-native/icons/user-round';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import { FeatureCard } from '@/components/ui/FeatureCard';
+import { Text } from '@/components/ui/Text';
+import type { Student } from '@/services/api/generated';
+import { formatDate } from '@/utils/dates';
+import { listIdentityLines } from './studentIdentity';
+
+export function StudentHeader({ student }: { student: Student }): ReactNode {
+  const { id, isMember, memberUntil } = student;
+  return (
+    <View className="gap-3 p-4 pb-2">
+      <FeatureCard
+        icon={UserRound}
+        overline={isMember && memberUntil ? `Member until ${formatDate(memberUntil)}` : 'Student'}
+      >
+        <Text variant="title" color="brandText">
+          {student.fullName}
+        </Text>
+        <Text variant="bodySmall" color="brandTextSecondary" selectable>
+          {listIdentityLines(student).join('\n')}
+        </Text>
+      </FeatureCard>
+      {!student.isErased && (
+        <View className="flex-row flex-wrap gap-2">
+          <Button
+            label="Book a seat"
+            isCompact
+            className="grow"
+            onPress={() => router.push(`/admin/students/${id}/book`)}
+          />
+          <Button
+            label="Record payment"
+            variant="secondary"
+            isCompact
+            className="grow"
+            onPress={() => router.push(`/admin/students/${id}/payment`)}
+          />
+        </View>
+      )}
+    </View>
+  );
+}
