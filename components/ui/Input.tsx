@@ -3,6 +3,7 @@ import { useState, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { twMerge } from 'tailwind-merge';
 import { Glyph } from './Glyph';
+import { usePalette } from '@/hooks/usePalette';
 
 export interface InputProps extends TextInputProps {
   ref?: Ref<TextInput>;
@@ -35,9 +36,10 @@ export function Input({
       {icon && <Glyph icon={icon} color="textSecondary" />}
       <TextInput
         maxFontSizeMultiplier={2}
+        style={{ color: usePalette().text }}
         textAlignVertical={props.multiline ? 'top' : 'center'}
         className={twMerge(
-          'min-h-[50px] min-w-0 flex-1 px-0 font-lexend400 text-[16px] text-text outline-none placeholder:text-textSecondary',
+          'min-h-[50px] min-w-0 flex-1 px-0 font-lexend400 text-[16px] outline-none placeholder:text-textSecondary',
           props.multiline && 'min-h-28 py-3',
           className,
         )}
