@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { dateSchema } from '../../http/schemas.ts';
 import { contactSchema, phoneNumberSchema } from '../users/contacts.ts';
-import { cdcNoSchema, fullNameSchema, indosNoSchema, userSchema } from '../users/schemas.ts';
+import { profileInputSchema, userSchema } from '../users/schemas.ts';
 
 export const contactCodeSchema = z.object({
   contact: contactSchema,
@@ -10,13 +10,10 @@ export const contactCodeSchema = z.object({
 
 const signUpProfileSchema = z
   .object({
-    fullName: fullNameSchema,
-    dob: dateSchema,
+    ...profileInputSchema.shape,
     mobile: phoneNumberSchema,
     acceptsPrivacyNotice: z.boolean().refine(Boolean, 'Accept the privacy notice to continue'),
     acceptsOffers: z.boolean().optional(),
-    indosNo: indosNoSchema.optional(),
-    cdcNo: cdcNoSchema.optional(),
     referralCode: z.string().trim().toUpperCase().max(20).optional(),
   })
   .meta({ id: 'SignUpProfile' });

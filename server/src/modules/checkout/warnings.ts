@@ -2,6 +2,24 @@ import type { DatabaseScope } from '../../database/transaction.ts';
 import { formatBatchName, selectBatches } from '../catalogue/batches.ts';
 import { listRelatedCourses } from '../catalogue/courses.ts';
 import type { BatchView } from '../catalogue/schemas.ts';
+import { listMissingDocumentLabels } from '../documents/checklist.ts';
+
+async function listDocumentWarnings(
+  scope: DatabaseScope,
+  userId: string,
+  courseId: string,
+): Promise<string[]> {
+  const { requiredDocTypes } = await scope.database
+    .selectFrom('courses')
+    .select('requiredDocTypes')
+    .where('id', '=', courseId)
+    .executeTakeFirstOrThrow();
+  const labelsByUserId = await listMissingDocumentLabels(scope, [userId], requiredDocTypes);
+  const labels = labelsByUserId.get(userId) ?? [];
+  return labels.length === 0
+    ? []
+    : [`After booking, upload these in your Profile: ${labels.join(', ')}.`];
+}
 
 /** Things to check before paying. None blocks the booking: students train elsewhere too. */
 export async function listBookingWarnings(
@@ -9,7 +27,7 @@ export async function listBookingWarnings(
   userId: string,
   batch: BatchView,
 ): Promise<string[]> {
-  const [prerequisites, bookedBatches] = await Promise.all([
+  const [prerequisites, bookedBatches, documentWarnings] = await Promise.all([
     listRelatedCourses(scope, batch.courseId, 'prerequisite'),
     selectBatches(scope)
       .innerJoin('enrolments', 'enrolments.batchId', 'batches.id')
@@ -17,6 +35,7 @@ export async function listBookingWarnings(
       .where('enrolments.status', '<>', 'cancelled')
       .where('batches.id', '<>', batch.id)
       .execute(),
+    listDocumentWarnings(scope, userId, batch.courseId),
   ]);
 
   const earlierCourseIds = bookedBatches
@@ -30,5 +49,5 @@ export async function listBookingWarnings(
   const overlapWarnings = bookedBatches
     .filter((booked) => booked.startDate <= batch.endDate && booked.endDate >= batch.startDate)
     .map((booked) => `These dates overlap your ${formatBatchName(booked)}.`);
-  return [...overlapWarnings, ...prerequisiteWarnings];
+  return [...overlapWarnings, ...prerequisiteWarnings, ...documentWarnings];
 }

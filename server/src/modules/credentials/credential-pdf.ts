@@ -7,6 +7,7 @@ import type { Credential } from './credentials.ts';
 const PANEL_WIDTH = 220;
 const BODY_LEFT = PANEL_WIDTH + 56;
 const QR_CODE_SIZE = 124;
+const TWO_LINES_IN_EMS = 2.6;
 
 export async function renderCredentialPdf(
   credential: Credential,
@@ -37,9 +38,16 @@ function drawSidePanel(document: PdfDocument, credential: Credential, qrCode: Bu
 }
 
 function drawBody(document: PdfDocument, credential: Credential): void {
-  function drawLine(text: string, font: 'regular' | 'bold', size: number): void {
-    const color = font === 'bold' ? PDF_COLORS.navy : PDF_COLORS.textSecondary;
-    document.font(font).fontSize(size).fillColor(color).text(text, { paragraphGap: 12 });
+  const width = document.page.width - BODY_LEFT - 48;
+
+  // Long text shrinks to two lines' height, so that the certificate stays on one page.
+  function drawLine(text: string, font: 'regular' | 'bold', maxSize: number): void {
+    let size = maxSize;
+    document.font(font).fillColor(font === 'bold' ? PDF_COLORS.navy : PDF_COLORS.textSecondary);
+    while (document.fontSize(size).heightOfString(text, { width }) > maxSize * TWO_LINES_IN_EMS) {
+      size -= 1;
+    }
+    document.text(text, { width, paragraphGap: 12 });
   }
 
   document.font('bold').fontSize(14).fillColor(PDF_COLORS.navy);
@@ -52,9 +60,7 @@ function drawBody(document: PdfDocument, credential: Credential): void {
   drawLine(credential.period, 'regular', 14);
 
   const footerTop = document.page.height - 96;
-  document
-    .rect(BODY_LEFT, footerTop, document.page.width - BODY_LEFT - 48, 1)
-    .fill(PDF_COLORS.border);
+  document.rect(BODY_LEFT, footerTop, width, 1).fill(PDF_COLORS.border);
   document.y = footerTop + 12;
   const issueDate = formatDate(toDate(credential.issuedAt));
   drawLine(`Certificate no. ${credential.number}  ·  Issued ${issueDate}`, 'regular', 10);

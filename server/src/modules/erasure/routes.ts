@@ -1,3 +1,67 @@
-import type { Route } from '../../http/route.ts';
+import { z } from 'zod';
+import { defineRoute } from '../../http/route.ts';
+import { createPageSchema, idSchema, pageQuerySchema } from '../../http/schemas.ts';
+import {
+  deletionRequestSchema,
+  listDeletionRequests,
+  requestDeletion,
+  withdrawDeletionRequest,
+} from './deletion-requests.ts';
+import { eraseUser } from './erase-user.ts';
+import { exportUserData } from './export-data.ts';
 
-export const erasureRoutes: Route[] = [];
+export const erasureRoutes = [
+  defineRoute(
+    {
+      method: 'get',
+      path: '/me/data',
+      operationId: 'exportMyData',
+      access: 'user',
+      produces: ['application/json'],
+    },
+    ({ context, user }) => exportUserData(context, user.id),
+  ),
+
+  defineRoute(
+    {
+      method: 'post',
+      path: '/me/deletion-request',
+      operationId: 'requestDeletion',
+      access: 'user',
+    },
+    ({ context, user }) => requestDeletion(context, user.id),
+  ),
+
+  defineRoute(
+    {
+      method: 'delete',
+      path: '/me/deletion-request',
+      operationId: 'withdrawDeletionRequest',
+      access: 'user',
+    },
+    ({ context, user }) => withdrawDeletionRequest(context, user.id),
+  ),
+
+  defineRoute(
+    {
+      method: 'get',
+      path: '/admin/deletions',
+      operationId: 'listDeletionRequests',
+      access: 'admin',
+      query: pageQuerySchema,
+      response: createPageSchema(deletionRequestSchema),
+    },
+    ({ context, query }) => listDeletionRequests(context, query),
+  ),
+
+  defineRoute(
+    {
+      method: 'post',
+      path: '/admin/deletions/{userId}/complete',
+      operationId: 'completeDeletion',
+      access: 'admin',
+      params: z.object({ userId: idSchema }),
+    },
+    ({ context, user, params }) => eraseUser(context, params.userId, user.id),
+  ),
+];

@@ -26,6 +26,15 @@ export const cdcNoSchema = z
   .toUpperCase()
   .regex(/^[A-Z\d /-]{4,20}$/, 'Use 4 to 20 letters, digits, spaces, hyphens or slashes');
 
+export const profileInputSchema = z
+  .object({
+    fullName: fullNameSchema,
+    dob: dateSchema,
+    indosNo: indosNoSchema.optional(),
+    cdcNo: cdcNoSchema.optional(),
+  })
+  .meta({ id: 'ProfileInput' });
+
 export const userSchema = z
   .object({
     id: idSchema,
@@ -49,4 +58,5 @@ export const userSchema = z
   })
   .meta({ id: 'User' });
 
+export type ProfileInput = z.output<typeof profileInputSchema>;
 export type UserView = z.infer<typeof userSchema>;

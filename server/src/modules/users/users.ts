@@ -26,6 +26,15 @@ export function lockUser(transaction: TransactionScope, userId: string): Promise
     .executeTakeFirstOrThrow(() => new NotFoundError('User'));
 }
 
+/** For a write of personal data, which must not follow an erasure that committed meanwhile. */
+export async function lockActiveUser(transaction: TransactionScope, userId: string): Promise<User> {
+  const user = await lockUser(transaction, userId);
+  if (user.erasedAt) {
+    throw new NotFoundError('User');
+  }
+  return user;
+}
+
 /** For a transaction that may grant or take back a referral reward. */
 export async function lockUserAndReferrer(
   transaction: TransactionScope,
