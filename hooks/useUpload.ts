@@ -1,8 +1,9 @@
 import { useMutation } from '@tanstack/react-query';
-import { isCancel } from 'axios';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { uploadFile, type UploadRequestOptions } from '@/services/api/upload';
 import type { PickedFile } from '@/services/device/filePicker';
+import { getErrorMessage, hasErrorCode } from '@/services/errors';
+import { showToast } from '@/store/toastStore';
 
 interface UploadOptions<Variables, Data> {
   maxMegabytes: number;
@@ -23,6 +24,7 @@ export interface Upload<Variables, Data> {
   error: Error | null;
 }
 
+/** An upload continues after its screen closes, and a failure is then reported in a toast. */
 export function useUpload<Variables extends { file: PickedFile }, Data>({
   maxMegabytes,
   send,
@@ -30,6 +32,13 @@ export function useUpload<Variables extends { file: PickedFile }, Data>({
 }: UploadOptions<Variables, Data>): Upload<Variables, Data> {
   const [progress, setProgress] = useState(0);
   const abortController = useRef<AbortController | null>(null);
+  const isMounted = useRef(false);
+  useEffect(() => {
+    isMounted.current = true;
+    return () => {
+      isMounted.current = false;
+    };
+  }, []);
 
   const mutation = useMutation({
     async mutationFn(variables: Variables) {
@@ -46,6 +55,11 @@ export function useUpload<Variables extends { file: PickedFile }, Data>({
       return data;
     },
     onSuccess,
+    onError(error) {
+      if (!isMounted.current && !hasErrorCode(error, 'cancelled')) {
+        showToast(`The file was not uploaded. ${getErrorMessage(error)}`);
+      }
+    },
   });
 
   return {
@@ -55,6 +69,6 @@ export function useUpload<Variables extends { file: PickedFile }, Data>({
     cancel: () => abortController.current?.abort(),
     isUploading: mutation.isPending,
     progress,
-    error: isCancel(mutation.error) ? null : mutation.error,
+    error: hasErrorCode(mutation.error, 'cancelled') ? null : mutation.error,
   };
 }

@@ -15,10 +15,19 @@ export function ProfileBand({ user }: { user: User }): ReactNode {
     <View>
       <View className="h-14 border-b-4 border-accent bg-brand" />
       <View className="-mt-10 gap-3 px-4 pb-3">
-        <View className="h-20 w-20 items-center justify-center rounded-full border-4 border-background bg-accent">
-          <Text variant="headline" color="accentText">
-            {getInitials(user.fullName)}
-          </Text>
+        <View className="flex-row items-end justify-between">
+          <View className="h-20 w-20 items-center justify-center rounded-full border-4 border-background bg-accent">
+            <Text variant="headline" color="accentText">
+              {getInitials(user.fullName)}
+            </Text>
+          </View>
+          <Button
+            label="Edit profile"
+            variant="plain"
+            isCompact
+            className="-mb-1 px-0"
+            onPress={() => router.push('/settings/profile')}
+          />
         </View>
         <View className="gap-1">
           <Text variant="headline">{user.fullName}</Text>

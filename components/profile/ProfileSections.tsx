@@ -3,6 +3,8 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { UnderlineTabs } from '@/components/ui/UnderlineTabs';
 import { useCurrentUser } from '@/hooks/account/useCurrentUser';
+import { CertificateList } from './CertificateList';
+import { DocumentChecklist } from './DocumentChecklist';
 import { EnrolmentList } from './EnrolmentList';
 import { ProfileBand } from './ProfileBand';
 import { ReceiptList } from './ReceiptList';
@@ -10,6 +12,8 @@ import { ReceiptList } from './ReceiptList';
 const SECTIONS = [
   { value: 'enrolments', label: 'Enrolments', List: EnrolmentList },
   { value: 'receipts', label: 'Receipts', List: ReceiptList },
+  { value: 'documents', label: 'Documents', List: DocumentChecklist },
+  { value: 'certificates', label: 'Certificates', List: CertificateList },
 ] as const;
 
 export function ProfileSections(): ReactNode {

@@ -1,4 +1,4 @@
-import type { AxiosProgressEvent } from 'axios';
+import { isCancel, type AxiosProgressEvent } from 'axios';
 import type { PickedFile } from '../device/filePicker';
 import { AppError } from '../errors';
 import { runTransfer, type TransferOptions } from './transfer';
@@ -40,5 +40,7 @@ export async function uploadFile<Result>(
       bodySerializer: serializeMultipart,
       onUploadProgress: (event) => onProgress(event.progress ?? 0),
     }),
-  );
+  ).catch((error: unknown) => {
+    throw isCancel(error) ? new AppError('cancelled', 'Upload cancelled') : error;
+  });
 }

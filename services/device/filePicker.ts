@@ -37,7 +37,12 @@ function toPickedFile(uri: string, name: string, type: string): PickedFile {
 // Re-encoding also converts HEIC, which the server cannot decode.
 async function compressImage(uri: string): Promise<PickedFile> {
   const manipulator = ImageManipulator.manipulate(uri);
-  let image = await manipulator.renderAsync();
+  let image = await manipulator.renderAsync().catch(() => {
+    throw new AppError(
+      'unsupported_file',
+      'This image is damaged or too large to open. Take or save it again.',
+    );
+  });
   if (Math.max(image.width, image.height) > MAX_IMAGE_SIDE) {
     const size =
       image.width >= image.height ? { width: MAX_IMAGE_SIDE } : { height: MAX_IMAGE_SIDE };
