@@ -40,6 +40,7 @@ export function DeletionRequestCard({ request, onErase }: DeletionRequestCardPro
         title={fullName}
         caption={[email, mobile].filter(Boolean).join(' · ')}
         className="border-0 p-0"
+        onPress={() => router.push(`/admin/students/${request.userId}`)}
       >
         <Badge {...getDeadlineLabel(request.daysLeft)} />
       </ListRow>
