@@ -5,7 +5,7 @@ import typescript from 'typescript-eslint';
 // A module imports only from the layers listed after its own.
 const MODULE_LAYERS = [
   ['checkout', 'office-bookings', 'batch-management', 'reports', 'erasure', 'home', 'invariants'],
-  ['settlement'],
+  ['settlement', 'imports', 'institute-settings'],
   ['olympiads', 'memberships'],
   ['certificates', 'documents', 'study', 'assessments', 'broadcasts'],
   ['enrolments'],

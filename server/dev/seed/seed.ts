@@ -4,6 +4,7 @@ import { seedBatches } from './batches.ts';
 import { seedBookings } from './bookings.ts';
 import { seedCourses } from './courses.ts';
 import { seedInstitute } from './institute.ts';
+import { seedNews } from './news.ts';
 import { seedRecords } from './records.ts';
 import { seedLearning } from './learning.ts';
 import { seedFrontDesk } from './front-desk.ts';
@@ -19,12 +20,13 @@ export async function seedEmptyDatabase(context: Context): Promise<void> {
   if (existingUser) {
     return;
   }
+  await seedCourses(context);
   const users = await runInTransaction(context, async (transaction) => {
     await seedInstitute(transaction);
-    await seedCourses(transaction);
     const users = await seedUsers(transaction);
     await seedBatches(transaction, users);
     await seedBookings(transaction, users);
+    await seedNews(transaction, users);
     return users;
   });
   await seedRecords(context, users);

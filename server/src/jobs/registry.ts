@@ -1,5 +1,10 @@
 import { removeFilesTask } from '../files/remove-files.ts';
 import { authSweeps } from '../modules/auth/jobs.ts';
+import { completeEnrolmentsTask } from '../modules/batch-management/change-batch-status.ts';
+import { announceOffersSweep } from '../modules/broadcasts/announce-offers.ts';
+import { deliverBroadcastTask } from '../modules/broadcasts/deliver-broadcast.ts';
+import { balanceRemindersSweep } from '../modules/enrolments/balance-reminders.ts';
+import { sendPushTask } from '../modules/notifications/push.ts';
 import { invariantSweeps } from '../modules/invariants/jobs.ts';
 import { settlementSweeps } from '../modules/settlement/jobs.ts';
 import { certificateSweeps } from '../modules/certificates/jobs.ts';
@@ -8,10 +13,18 @@ import { assessmentSweeps } from '../modules/assessments/jobs.ts';
 import { olympiadTasks } from '../modules/olympiads/jobs.ts';
 import type { Sweep, Task } from './task.ts';
 
-export const tasks: Task[] = [removeFilesTask, ...olympiadTasks];
+export const tasks: Task[] = [
+  removeFilesTask,
+  sendPushTask,
+  deliverBroadcastTask,
+  completeEnrolmentsTask,
+  ...olympiadTasks,
+];
 
 export const sweeps: Sweep[] = [
   ...settlementSweeps,
+  announceOffersSweep,
+  balanceRemindersSweep,
   ...authSweeps,
   ...certificateSweeps,
   ...erasureSweeps,

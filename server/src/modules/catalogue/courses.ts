@@ -1,11 +1,18 @@
 import type { CourseRelationKind } from '../../database/generated/tables.ts';
 import type { DatabaseScope } from '../../database/transaction.ts';
-import { NotFoundError } from '../../errors.ts';
+import { FieldRuleError, NotFoundError } from '../../errors.ts';
 import { getToday } from '../../formats/calendar.ts';
 import { getDiscountPercent, type MembershipHolder } from '../users/member-discount.ts';
 import { selectLiveBatches, toBatchView } from './batch-views.ts';
 import { getDocumentLabel } from './document-types.ts';
-import type { CourseDetail, CourseFilter, CourseReference, CourseSummary } from './schemas.ts';
+import { isFollowingCourse } from './followers.ts';
+import type {
+  CourseDetail,
+  CourseFilter,
+  CourseReference,
+  CourseSummary,
+  ManagedCourse,
+} from './schemas.ts';
 
 /** With ashore dates, lists only courses that have a batch wholly inside them. */
 export function listCourses(scope: DatabaseScope, filter: CourseFilter): Promise<CourseSummary[]> {
@@ -66,14 +73,14 @@ export function listRelatedCourses(
 export async function getCourseDetail(
   scope: DatabaseScope,
   courseId: string,
-  viewer: MembershipHolder | undefined,
+  viewer: (MembershipHolder & { id: string }) | undefined,
 ): Promise<CourseDetail> {
   const course = await scope.database
     .selectFrom('courses')
     .selectAll()
     .where('id', '=', courseId)
     .executeTakeFirstOrThrow(() => new NotFoundError('Course'));
-  const [batches, prerequisites, refreshers, discountPercent] = await Promise.all([
+  const [batches, prerequisites, refreshers, discountPercent, isFollowing] = await Promise.all([
     selectLiveBatches(scope)
       .where('courseId', '=', courseId)
       .where('startDate', '>=', getToday(scope.clock))
@@ -84,12 +91,43 @@ export async function getCourseDetail(
     listRelatedCourses(scope, courseId, 'prerequisite'),
     listRelatedCourses(scope, courseId, 'refresher'),
     getDiscountPercent(scope, viewer),
+    viewer ? isFollowingCourse(scope, { courseId, userId: viewer.id }) : false,
   ]);
   return {
     ...course,
     requiredDocumentLabels: course.requiredDocTypes.map(getDocumentLabel),
     prerequisites,
     refreshers,
+    isFollowing,
     batches: batches.map((batch) => toBatchView(scope, batch, discountPercent)),
   };
+}
+
+/** Includes the courses that are hidden from students. */
+export function listManagedCourses(scope: DatabaseScope): Promise<ManagedCourse[]> {
+  return scope.database
+    .selectFrom('courses')
+    .select(['id', 'code', 'name', 'category', 'durationDays', 'active'])
+    .orderBy('category')
+    .orderBy('name')
+    .execute();
+}
+
+/** Reports an unknown id as an error of the input named `field`. */
+export async function assertCoursesExist(
+  scope: DatabaseScope,
+  field: string,
+  courseIds: string[],
+): Promise<void> {
+  if (courseIds.length === 0) {
+    return;
+  }
+  const courses = await scope.database
+    .selectFrom('courses')
+    .select('id')
+    .where('id', 'in', courseIds)
+    .execute();
+  if (courses.length < new Set(courseIds).size) {
+    throw new FieldRuleError('unknown_course', field, 'Choose a course');
+  }
 }

@@ -24,3 +24,23 @@ export function getDocumentLabel(type: string): string {
   }
   return type.charAt(0).toUpperCase() + type.slice(1).replaceAll('_', ' ');
 }
+
+export const STANDARD_DOCUMENT_TYPES = [...DOCUMENT_LABELS].map(([type, label]) => ({
+  type,
+  label,
+}));
+
+function toSnakeCase(text: string): string {
+  return (
+    text
+      .toLowerCase()
+      .match(/[a-z\d-]+/g)
+      ?.join('_') ?? ''
+  );
+}
+
+/** Accepts a type or its label, in any letter case. Any other name becomes a type of its own. */
+export function toDocumentType(name: string): string {
+  const type = toSnakeCase(name);
+  return STANDARD_DOCUMENT_TYPES.find(({ label }) => toSnakeCase(label) === type)?.type ?? type;
+}

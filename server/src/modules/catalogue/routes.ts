@@ -2,8 +2,11 @@ import { z } from 'zod';
 import { toSinglePage } from '../../database/paging.ts';
 import { defineRoute } from '../../http/route.ts';
 import { createPageSchema, idSchema } from '../../http/schemas.ts';
-import { getCourseDetail, listCourses } from './courses.ts';
+import { assertCoursesExist, getCourseDetail, listCourses } from './courses.ts';
+import { followCourse, unfollowCourse } from './followers.ts';
 import { courseDetailSchema, courseFilterSchema, courseSummarySchema } from './schemas.ts';
+
+const courseParamsSchema = z.object({ courseId: idSchema });
 
 export const catalogueRoutes = [
   defineRoute(
@@ -24,9 +27,34 @@ export const catalogueRoutes = [
       path: '/courses/{courseId}',
       operationId: 'getCourse',
       access: 'optional',
-      params: z.object({ courseId: idSchema }),
+      params: courseParamsSchema,
       response: courseDetailSchema,
     },
     ({ context, params, user }) => getCourseDetail(context, params.courseId, user),
+  ),
+
+  defineRoute(
+    {
+      method: 'put',
+      path: '/courses/{courseId}/follow',
+      operationId: 'followCourse',
+      access: 'user',
+      params: courseParamsSchema,
+    },
+    async ({ context, params, user }) => {
+      await assertCoursesExist(context, 'courseId', [params.courseId]);
+      await followCourse(context, { ...params, userId: user.id });
+    },
+  ),
+
+  defineRoute(
+    {
+      method: 'delete',
+      path: '/courses/{courseId}/follow',
+      operationId: 'unfollowCourse',
+      access: 'user',
+      params: courseParamsSchema,
+    },
+    ({ context, params, user }) => unfollowCourse(context, { ...params, userId: user.id }),
   ),
 ];

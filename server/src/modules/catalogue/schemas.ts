@@ -43,20 +43,27 @@ export const courseSummarySchema = z
   })
   .meta({ id: 'CourseSummary' });
 
-export const courseDetailSchema = z
+export const managedCourseSchema = z
   .object({
     ...courseReferenceSchema.shape,
     category: categorySchema,
     durationDays: z.int(),
+    active: z.boolean(),
+  })
+  .meta({ id: 'ManagedCourse' });
+
+export const courseDetailSchema = z
+  .object({
+    ...managedCourseSchema.shape,
     description: z.string(),
     eligibility: z.string(),
     stcwReference: z.string().nullable(),
     validityYears: z.int().nullable(),
-    active: z.boolean(),
     requiredDocTypes: z.array(z.string()),
     requiredDocumentLabels: z.array(z.string()),
     prerequisites: z.array(courseReferenceSchema),
     refreshers: z.array(courseReferenceSchema),
+    isFollowing: z.boolean(),
     batches: z.array(batchSchema),
   })
   .meta({ id: 'CourseDetail' });
@@ -96,5 +103,6 @@ export type BatchView = z.infer<typeof batchSchema>;
 export type BatchInput = z.output<typeof batchInputSchema>;
 export type CourseReference = z.infer<typeof courseReferenceSchema>;
 export type CourseSummary = z.infer<typeof courseSummarySchema>;
+export type ManagedCourse = z.infer<typeof managedCourseSchema>;
 export type CourseDetail = z.infer<typeof courseDetailSchema>;
 export type CourseFilter = z.output<typeof courseFilterSchema>;

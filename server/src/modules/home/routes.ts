@@ -1,7 +1,7 @@
-import { z } from 'zod';
 import { defineRoute } from '../../http/route.ts';
-import { batchSchema } from '../catalogue/schemas.ts';
-import { listUpcomingBatches } from './upcoming-batches.ts';
+import { getAdminHome } from './admin-home.ts';
+import { getHome } from './home.ts';
+import { adminHomeSchema, homeSchema } from './schemas.ts';
 
 export const homeRoutes = [
   defineRoute(
@@ -10,8 +10,19 @@ export const homeRoutes = [
       path: '/home',
       operationId: 'getHome',
       access: 'optional',
-      response: z.object({ upcomingBatches: z.array(batchSchema) }).meta({ id: 'Home' }),
+      response: homeSchema,
     },
-    async ({ context, user }) => ({ upcomingBatches: await listUpcomingBatches(context, user) }),
+    ({ context, user }) => getHome(context, user),
+  ),
+
+  defineRoute(
+    {
+      method: 'get',
+      path: '/admin/home',
+      operationId: 'getAdminHome',
+      access: 'admin',
+      response: adminHomeSchema,
+    },
+    ({ context }) => getAdminHome(context),
   ),
 ];

@@ -8,6 +8,14 @@ export const instituteSchema = z
     phone: z.string().nullable(),
     whatsapp: z.string().nullable(),
     privacyNotice: z.string(),
+    introduction: z.string().nullable(),
+    certification: z.string().nullable(),
+    faculty: z.string().nullable(),
+    facilities: z.string().nullable(),
+    placementRecord: z.string().nullable(),
+    foundingYear: z.int().nullable(),
+    graduateCount: z.int().nullable(),
+    placementPercent: z.int().nullable(),
     capabilities: z.object({ onlinePayment: z.boolean(), sms: z.boolean(), push: z.boolean() }),
   })
   .meta({ id: 'Institute' });

@@ -1,5 +1,8 @@
+import { sql } from 'kysely';
 import type { NotificationTopic } from '../../database/generated/tables.ts';
 import type { TransactionScope } from '../../database/transaction.ts';
+import { enqueuePushJobs } from './push.ts';
+import { selectRecipients } from './recipients.ts';
 
 export interface NotificationContent {
   topic: NotificationTopic;
@@ -11,6 +14,7 @@ export interface NotificationContent {
   deduplicationKey?: string;
 }
 
+/** Writes the inbox rows of the users who may receive `content`, and enqueues their pushes. */
 export async function notifyUsers(
   transaction: TransactionScope,
   userIds: string[],
@@ -19,12 +23,30 @@ export async function notifyUsers(
   if (userIds.length === 0) {
     return;
   }
-  const sentAt = transaction.clock.now();
-  await transaction.database
+  // The ids travel as one array, because a statement can have at most 65,535 parameters.
+  const rows = selectRecipients(transaction, content.topic)
+    .where((eb) => eb('id', '=', eb.fn.any(eb.val(userIds))))
+    .select((eb) => [
+      'id',
+      eb.val(content.topic).as('topic'),
+      eb.val(content.title).as('title'),
+      eb.val(content.body).as('body'),
+      eb.val(content.link).as('link'),
+      eb.val(content.deduplicationKey ?? null).as('deduplicationKey'),
+      eb.val(transaction.clock.now()).as('sentAt'),
+    ]);
+  const hasPushToken = sql<boolean>`exists (
+    select from sessions join push_tokens on session_id = sessions.id
+    where sessions.user_id = notifications.user_id)`;
+  const inserted = await transaction.database
     .insertInto('notifications')
-    .values(userIds.map((userId) => ({ ...content, userId, sentAt })))
+    .columns(['userId', 'topic', 'title', 'body', 'link', 'deduplicationKey', 'sentAt'])
+    .expression(rows)
     .onConflict((conflict) => conflict.doNothing())
+    .returning(['id', hasPushToken.as('hasPushToken')])
     .execute();
+  const pushableIds = inserted.filter((row) => row.hasPushToken).map((row) => row.id);
+  await enqueuePushJobs(transaction, pushableIds);
 }
 
 export function notifyUser(

@@ -1,0 +1,16 @@
+import { z } from 'zod';
+import { idSchema, instantSchema } from '../../http/schemas.ts';
+
+export const auditEventSchema = z
+  .object({
+    id: idSchema,
+    action: z.string(),
+    summary: z.string(),
+    actorName: z.string().nullable().meta({ description: 'Null when the server acted by itself.' }),
+    subjectUserId: idSchema.nullable(),
+    subjectName: z.string().nullable(),
+    createdAt: instantSchema,
+  })
+  .meta({ id: 'AuditEvent' });
+
+export type AuditEventView = z.infer<typeof auditEventSchema>;

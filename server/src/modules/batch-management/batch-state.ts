@@ -1,0 +1,33 @@
+import type { BatchStatus } from '../../database/generated/tables.ts';
+import type { DatabaseScope, TransactionScope } from '../../database/transaction.ts';
+import { NotFoundError } from '../../errors.ts';
+import { getToday } from '../../formats/calendar.ts';
+import { selectBatches, type Batch } from '../catalogue/batches.ts';
+import type { BatchAction } from './schemas.ts';
+
+export const FINAL_BATCH_STATUSES: BatchStatus[] = ['completed', 'cancelled'];
+
+export function lockBatch(transaction: TransactionScope, batchId: string): Promise<Batch> {
+  return selectBatches(transaction)
+    .where('batches.id', '=', batchId)
+    .forNoKeyUpdate('batches')
+    .executeTakeFirstOrThrow(() => new NotFoundError('Batch'));
+}
+
+/** The status of a batch that is taking bookings. */
+export function deriveBookingStatus(
+  batch: Pick<Batch, 'capacity' | 'seatsTaken' | 'seatsHeld'>,
+): BatchStatus {
+  return batch.seatsTaken + batch.seatsHeld < batch.capacity ? 'open' : 'full';
+}
+
+export function listAllowedActions(scope: DatabaseScope, batch: Batch): BatchAction[] {
+  const today = getToday(scope.clock);
+  if (FINAL_BATCH_STATUSES.includes(batch.status)) {
+    return [];
+  }
+  if (batch.startDate > today) {
+    return [batch.status === 'closed' ? 'reopen' : 'close'];
+  }
+  return batch.endDate <= today ? ['complete'] : [];
+}

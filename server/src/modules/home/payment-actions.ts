@@ -1,0 +1,61 @@
+import type { DatabaseScope } from '../../database/transaction.ts';
+import { formatDate, formatInstant, getToday } from '../../formats/calendar.ts';
+import { formatRupees } from '../../formats/money.ts';
+import { formatBatchName } from '../catalogue/batches.ts';
+import { getBalanceDueDate } from '../enrolments/enrolment-views.ts';
+import type { ActionItem } from './schemas.ts';
+
+interface UnpaidEnrolment {
+  id: string;
+  balance: number;
+  holdExpiresAt: Date | null;
+  startDate: string;
+  courseCode: string;
+}
+
+/** Open holds first, and then balances by due date. */
+export async function listPaymentActions(
+  scope: DatabaseScope,
+  userId: string,
+): Promise<ActionItem[]> {
+  const enrolments = await scope.database
+    .selectFrom('enrolments')
+    .innerJoin('batches', 'batches.id', 'enrolments.batchId')
+    .innerJoin('courses', 'courses.id', 'batches.courseId')
+    .select(['enrolments.id', 'balance', 'holdExpiresAt', 'startDate', 'code as courseCode'])
+    .where('userId', '=', userId)
+    .where('balance', '>', 0)
+    .where('batches.status', '<>', 'cancelled')
+    .where((eb) => eb('holdExpiresAt', 'is', null).or('holdExpiresAt', '>', scope.clock.now()))
+    .orderBy('holdExpiresAt')
+    .orderBy('startDate')
+    .execute();
+  return enrolments.map((enrolment) => toActionItem(enrolment, getToday(scope.clock)));
+}
+
+function toActionItem(enrolment: UnpaidEnrolment, today: string): ActionItem {
+  const { id, balance, holdExpiresAt, startDate } = enrolment;
+  const title = formatBatchName(enrolment);
+  if (holdExpiresAt) {
+    return {
+      id,
+      title,
+      badge: { label: 'Seat held', tone: 'warning' },
+      reason: `Pay by ${formatInstant(holdExpiresAt)} to keep it.`,
+      buttonLabel: 'Finish booking',
+      link: `/enrolments/${id}`,
+    };
+  }
+  const dueDate = getBalanceDueDate(startDate);
+  const isOverdue = today > dueDate;
+  return {
+    id,
+    title,
+    badge: isOverdue
+      ? { label: 'Overdue', tone: 'error' }
+      : { label: 'Balance due', tone: 'warning' },
+    reason: `${formatRupees(balance)} ${isOverdue ? 'was' : 'is'} due by ${formatDate(dueDate)}.`,
+    buttonLabel: 'Pay balance',
+    link: `/enrolments/${id}/pay`,
+  };
+}
