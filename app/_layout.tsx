@@ -3,6 +3,7 @@ import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 import { ToastHost } from '@/components/ui/ToastHost';
+import { usePushMessages, usePushRegistration } from '@/hooks/notifications/usePush';
 import { usePalette } from '@/hooks/usePalette';
 
 export { CrashScreen as ErrorBoundary } from '@/components/navigation/CrashScreen';
@@ -11,6 +12,8 @@ export { CrashScreen as ErrorBoundary } from '@/components/navigation/CrashScree
 export const unstable_settings = { anchor: '(tabs)' };
 
 export default function RootLayout(): ReactNode {
+  usePushRegistration();
+  usePushMessages();
   const { background } = usePalette();
   const baseTheme = useColorScheme() === 'dark' ? DarkTheme : DefaultTheme;
   return (

@@ -4,6 +4,7 @@ import { CourseBatches } from '@/components/catalogue/CourseBatches';
 import { CourseBanner, CourseFacts } from '@/components/catalogue/CourseOverview';
 import { FlowScreen } from '@/components/navigation/FlowScreen';
 import { ScrollBody } from '@/components/navigation/ScrollBody';
+import { FollowButton } from '@/components/notifications/FollowButton';
 import { QueryView } from '@/components/query/QueryView';
 import { useEnrolments } from '@/hooks/booking/useEnrolments';
 import { useCourse, type AshoreDates } from '@/hooks/catalogue/useCourses';
@@ -15,7 +16,11 @@ export default function CourseDetailScreen(): ReactNode {
   const query = useCourse(courseId);
   const { data: enrolments = [] } = useEnrolments();
   return (
-    <FlowScreen overline="Course" title={query.data?.code ?? 'Details'}>
+    <FlowScreen
+      overline="Course"
+      title={query.data?.code ?? 'Details'}
+      action={<FollowButton courseId={courseId} isFollowing={query.data?.isFollowing} />}
+    >
       <QueryView query={query}>
         {(course) => (
           <ScrollBody onRefresh={query.refetch}>

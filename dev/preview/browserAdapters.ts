@@ -6,6 +6,7 @@ import { BrowserDateControl } from './BrowserDateControl';
 import { browserFileCache } from './browserFileCache';
 import { browserFilePicker } from './browserFilePicker';
 import { BrowserPdfView } from './BrowserPdfView';
+import { browserPush } from './browserPush';
 
 const secureStorage: SecureStorage = {
   getItem: async (key) => localStorage.getItem(key),
@@ -39,6 +40,7 @@ export const browserAdapters: DeviceAdapters = {
   filePicker: browserFilePicker,
   haptics: { play: () => undefined },
   network,
+  push: browserPush,
   secureStorage,
   sharing,
   PdfView: BrowserPdfView,

@@ -5,10 +5,12 @@ import { datePicker } from '@/services/device/datePicker';
 import type { FileCache } from '@/services/device/fileCache';
 import type { SecureStorage } from '@/services/device/secureStorage';
 import { backend } from './backend';
+import { createTestPush, type TestPush } from './testPush';
 
 export interface TestDevice extends DeviceAdapters {
   /** The API paths of the files on the phone. */
   cachedPaths: Set<string>;
+  push: TestPush;
   setOnline(isOnline: boolean): void;
 }
 
@@ -65,6 +67,7 @@ export function createTestDevice(): TestDevice {
       pickFile: createAsyncMock(),
     },
     haptics: { play: jest.fn() },
+    push: createTestPush(),
     secureStorage: createSecureStorage(),
     sharing: {
       openUrl: createAsyncMock(),

@@ -5,6 +5,7 @@ import type { FilePicker } from './filePicker';
 import type { Haptics } from './haptics';
 import type { Network } from './network';
 import type { PdfViewProps } from './PdfView';
+import type { Push } from './push';
 import type { SecureStorage } from './secureStorage';
 import type { Sharing } from './sharing';
 
@@ -15,6 +16,7 @@ export interface DeviceAdapters {
   filePicker: FilePicker;
   haptics: Haptics;
   network: Network;
+  push: Push;
   secureStorage: SecureStorage;
   sharing: Sharing;
   PdfView: ComponentType<PdfViewProps>;

@@ -5,6 +5,7 @@ import { filePicker } from './filePicker';
 import { haptics } from './haptics';
 import { createNetwork } from './network';
 import { PdfView } from './PdfView';
+import { push } from './push';
 import { secureStorage } from './secureStorage';
 import { sharing } from './sharing';
 
@@ -15,6 +16,7 @@ export function createPhoneAdapters(apiUrl: string): DeviceAdapters {
     filePicker,
     haptics,
     network: createNetwork(apiUrl),
+    push,
     secureStorage,
     sharing,
     PdfView,
