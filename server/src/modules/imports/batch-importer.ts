@@ -28,7 +28,16 @@ const BATCH_COLUMNS: ImportColumns = {
     example: '₹10,000',
   },
   capacity: { headings: ['Seats', 'Capacity'], isRequired: true, example: '24' },
-  minPayment: { headings: ['Minimum payment', 'Min payment', 'Advance'], example: 'Rs. 3000/-' },
+  minPayment: {
+    headings: [
+      'Minimum payment',
+      'Min payment',
+      'Minimum payment Rs',
+      'Minimum payment INR',
+      'Advance',
+    ],
+    example: 'Rs. 3000/-',
+  },
   reportingTime: { headings: ['Reporting time', 'Time'], example: '08:30' },
   venue: { headings: ['Venue'], example: 'Main campus' },
   joiningInstructions: {

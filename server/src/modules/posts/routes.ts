@@ -45,7 +45,11 @@ export const postRoutes = [
       params: postParamsSchema.extend({ imageKey: idSchema }),
       produces: ACCEPTED_FILES.image.mediaTypes,
     },
-    ({ context, params }) => openPostImage(context, params),
+    ({ context, params, request }) => {
+      // The image is public, so a page on another origin may show it.
+      request.res?.set('Cross-Origin-Resource-Policy', 'cross-origin');
+      return openPostImage(context, params);
+    },
   ),
 
   defineRoute(
