@@ -229,3 +229,31 @@ describe('import', () => {
     expect(screen.queryByRole('button', { name: /^Import/ })).toBeNull();
   });
 });
+
+it("saves the institute's About content with its other details", async () => {
+  backend.setResponse('updateInstitute');
+  await openAsAdmin('/admin/institute');
+
+  await typeText('Year founded', '2004');
+  await pressButton('Save details');
+
+  expect(backend.getRequests('updateInstitute')[0].body).toMatchObject({
+    foundingYear: 2004,
+    phone: '+12025550142',
+  });
+});
+
+it('shows who made a change in the audit log', async () => {
+  const event = {
+    id: '1',
+    summary: 'Changed the role',
+    actorName: 'Meera Iyer',
+    subjectName: 'Vikram Rao',
+    createdAt: '2027-01-30T04:30:00Z',
+  };
+  backend.setResponse('listAuditEvents', buildPage([event]));
+
+  await openAsAdmin('/admin/audit');
+
+  expect(await screen.findByText('By Meera Iyer · for Vikram Rao')).toBeOnTheScreen();
+});

@@ -6,6 +6,7 @@ import {
   type AuditEvent,
   type Institute,
   type InstituteInput,
+  type ListAuditEventsData,
   type Role,
   type RoleHolder,
 } from '@/services/api/generated';
@@ -23,9 +24,8 @@ export function useAdminHome(): UseQueryResult<AdminHome> {
   return useScreenQuery({ ...getAdminHomeOptions(), refetchInterval: COUNT_REFRESH_INTERVAL_MS });
 }
 
-/** The whole log, or the events about one user. */
-export function useAuditEvents(subjectUserId?: string): PagedQuery<AuditEvent> {
-  return usePagedQuery(listAuditEventsInfiniteOptions({ query: { subjectUserId } }));
+export function useAuditEvents(query: ListAuditEventsData['query']): PagedQuery<AuditEvent> {
+  return usePagedQuery(listAuditEventsInfiniteOptions({ query }));
 }
 
 export function useRoleHolders(search: string): PagedQuery<RoleHolder> {

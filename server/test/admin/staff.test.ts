@@ -72,3 +72,15 @@ it('filters the audit log by the user whose record changed', async () => {
     { summary: 'Changed the role from student to faculty' },
   ]);
 });
+
+it.each([
+  ['accounts', 1],
+  ['money', 0],
+])('lists under the %s area %i role changes', async (area, expectedCount) => {
+  const admin = await createAdmin();
+  await setRole(admin, await createStudent(), 'faculty');
+
+  const response = await admin.api.get('/admin/audit-events').query({ area });
+
+  expect(response.body.items).toHaveLength(expectedCount);
+});

@@ -1,10 +1,17 @@
-import { fetchPage, type Page, type PageQuery } from '../../database/paging.ts';
+import { sql } from 'kysely';
+import { fetchPage, type Page } from '../../database/paging.ts';
 import type { DatabaseScope } from '../../database/transaction.ts';
-import type { AuditEventView } from './schemas.ts';
+import type { AuditEventView, AuditFilter } from './schemas.ts';
+
+const ENTITIES_BY_AREA = {
+  catalogue: ['course', 'courses', 'batch', 'batches'],
+  money: ['payment', 'refund', 'enrolment', 'membership_plan', 'cancellation_policy'],
+  accounts: ['user'],
+};
 
 export function listAuditEvents(
   scope: DatabaseScope,
-  { subjectUserId, ...pageQuery }: PageQuery & { subjectUserId?: string },
+  { subjectUserId, area, ...pageQuery }: AuditFilter,
 ): Promise<Page<AuditEventView>> {
   let query = scope.database
     .selectFrom('auditEvents')
@@ -14,6 +21,9 @@ export function listAuditEvents(
     .select(['actor.fullName as actorName', 'subject.fullName as subjectName']);
   if (subjectUserId) {
     query = query.where('subjectUserId', '=', subjectUserId);
+  }
+  if (area) {
+    query = query.where(sql`split_part(action, '.', 1)`, 'in', ENTITIES_BY_AREA[area]);
   }
   return fetchPage(
     query,

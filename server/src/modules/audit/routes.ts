@@ -1,7 +1,7 @@
 import { defineRoute } from '../../http/route.ts';
-import { createPageSchema, idSchema, pageQuerySchema } from '../../http/schemas.ts';
+import { createPageSchema } from '../../http/schemas.ts';
 import { listAuditEvents } from './list-audit-events.ts';
-import { auditEventSchema } from './schemas.ts';
+import { auditEventSchema, auditFilterSchema } from './schemas.ts';
 
 export const auditRoutes = [
   defineRoute(
@@ -10,7 +10,7 @@ export const auditRoutes = [
       path: '/admin/audit-events',
       operationId: 'listAuditEvents',
       access: 'admin',
-      query: pageQuerySchema.extend({ subjectUserId: idSchema.optional() }),
+      query: auditFilterSchema,
       response: createPageSchema(auditEventSchema),
     },
     ({ context, query }) => listAuditEvents(context, query),

@@ -1,5 +1,10 @@
 import { z } from 'zod';
-import { idSchema, instantSchema } from '../../http/schemas.ts';
+import { idSchema, instantSchema, pageQuerySchema } from '../../http/schemas.ts';
+
+export const auditFilterSchema = pageQuerySchema.extend({
+  subjectUserId: idSchema.optional(),
+  area: z.enum(['catalogue', 'money', 'accounts']).meta({ id: 'AuditArea' }).optional(),
+});
 
 export const auditEventSchema = z
   .object({
@@ -14,3 +19,4 @@ export const auditEventSchema = z
   .meta({ id: 'AuditEvent' });
 
 export type AuditEventView = z.infer<typeof auditEventSchema>;
+export type AuditFilter = z.output<typeof auditFilterSchema>;
