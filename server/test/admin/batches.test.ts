@@ -59,7 +59,7 @@ describe('editing a batch', () => {
     expect(await getRow('batches', batch.id)).toMatchObject({ status: 'open' });
   });
 
-  it('lets either a capacity cut or a concurrent booking have the last seat', async () => {
+  it('refuses a capacity cut when a concurrent booking takes that seat', async () => {
     const [admin, student, batch] = [
       await createAdmin(),
       await createStudent(),
@@ -69,13 +69,10 @@ describe('editing a batch', () => {
 
     const responses = await runOverlapping('select from batches for no key update', [
       () => requestHold(student, batch),
-      () => editBatch(admin, batch, { capacity: 1 }),
+      () => waitUntilBlocked().then(() => editBatch(admin, batch, { capacity: 1 })),
     ]);
 
-    expect([
-      [200, 422],
-      [409, 204],
-    ]).toContainEqual(responses.map((response) => response.status));
+    expect(responses.map((response) => response.status)).toEqual([200, 422]);
   });
 
   it('tells students of a new venue once, however often it is saved', async () => {
