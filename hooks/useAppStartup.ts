@@ -9,6 +9,7 @@ import { loadSession } from '@/services/sessionStorage';
 import { useAccountStore } from '@/store/accountStore';
 import { showToast } from '@/store/toastStore';
 import { endSession } from './account/sessionLifecycle';
+import { TEMPORARY_PATH } from './documents/useTemporaryFile';
 
 function connectApiClient(adapters: DeviceAdapters, apiUrl: string): void {
   configureApiClient({
@@ -55,6 +56,7 @@ export function useAppStartup(
     }
     connectApiClient(adapters, apiUrl);
     void restoreState();
+    void adapters.fileCache.remove(TEMPORARY_PATH);
     return () => persistence.stopSaving();
   }, [adapters, apiUrl, persistence]);
 

@@ -4,8 +4,17 @@ import typescript from 'typescript-eslint';
 
 // A module imports only from the layers listed after its own.
 const MODULE_LAYERS = [
-  ['checkout', 'office-bookings', 'batch-management', 'reports', 'erasure', 'home', 'invariants'],
-  ['settlement'],
+  ['home'],
+  [
+    'checkout',
+    'office-bookings',
+    'batch-management',
+    'reports',
+    'erasure',
+    'booking-changes',
+    'invariants',
+  ],
+  ['settlement', 'imports', 'institute-settings'],
   ['olympiads', 'memberships'],
   ['certificates', 'documents', 'study', 'assessments', 'broadcasts'],
   ['enrolments'],

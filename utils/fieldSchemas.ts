@@ -30,3 +30,5 @@ export const rupeesSchema = z
   .transform((text) => Math.round(Number(text.replace(/,/g, '')) * PAISE_PER_RUPEE));
 
 export const optionalRupeesSchema = optionalTextSchema.pipe(rupeesSchema.optional());
+
+export const optionalWholeNumberSchema = optionalTextSchema.pipe(wholeNumberSchema.optional());

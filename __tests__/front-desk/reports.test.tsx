@@ -14,6 +14,7 @@ function openAsAdmin(path) {
 describe('roster', () => {
   it.each([
     [{ indosNo: null }, 'No INDoS'],
+    [{ missingDocuments: ['Passport'] }, '1 document missing'],
     [{ balance: 700_000 }, '₹7,000 due'],
   ])('flags %j', async (overrides, expectedFlag) => {
     backend.setResponse('getRoster', buildRoster({ entries: [buildRosterEntry(overrides)] }));

@@ -4,6 +4,7 @@ import { CourseBatches } from '@/components/catalogue/CourseBatches';
 import { CourseBanner, CourseFacts } from '@/components/catalogue/CourseOverview';
 import { FlowScreen } from '@/components/navigation/FlowScreen';
 import { ScrollBody } from '@/components/navigation/ScrollBody';
+import { FollowButton } from '@/components/notifications/FollowButton';
 import { QueryView } from '@/components/query/QueryView';
 import { useEnrolments } from '@/hooks/booking/useEnrolments';
 import { useWaitlistEntries } from '@/hooks/booking/useWaitlist';
@@ -17,7 +18,11 @@ export default function CourseDetailScreen(): ReactNode {
   const { data: enrolments = [] } = useEnrolments();
   const waitlistEntries = useWaitlistEntries();
   return (
-    <FlowScreen overline="Course" title={query.data?.code ?? 'Details'}>
+    <FlowScreen
+      overline="Course"
+      title={query.data?.code ?? 'Details'}
+      action={<FollowButton courseId={courseId} isFollowing={query.data?.isFollowing} />}
+    >
       <QueryView query={query}>
         {(course) => (
           <ScrollBody onRefresh={query.refetch}>

@@ -11,6 +11,9 @@ import type { Enrolment } from '@/services/api/generated';
 import { rupeesSchema } from '@/utils/fieldSchemas';
 import { formatRupees, toRupeeInput } from '@/utils/money';
 import { BalanceNotice } from './BalanceNotice';
+import { ScrollBody } from '@/components/navigation/ScrollBody';
+import { useCapabilities } from '@/hooks/useInstitute';
+import { EnrolmentCard } from './EnrolmentCard';
 
 const schema = z.object({ amount: rupeesSchema });
 
@@ -21,6 +24,16 @@ export function BalancePaymentForm({ enrolment }: { enrolment: Enrolment }): Rea
     defaultValues: { amount: toRupeeInput(enrolment.balance) },
     onSubmit: ({ amount }) => payment.mutateAsync(amount),
   });
+  const { onlinePayment } = useCapabilities();
+
+  // A link can lead here when no new order should be made; the card then offers the right action.
+  if (!onlinePayment || enrolment.balance === 0 || enrolment.latestPayment?.status === 'created') {
+    return (
+      <ScrollBody>
+        <EnrolmentCard enrolment={enrolment} />
+      </ScrollBody>
+    );
+  }
   return (
     <FormBody form={form} submitLabel="Pay" busyLabel="Opening" isBrief>
       <BatchSummaryRow batch={enrolment.batch} />

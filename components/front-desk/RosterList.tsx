@@ -12,10 +12,13 @@ import { CounterStrip } from '@/components/ui/CounterStrip';
 import { ListRow } from '@/components/ui/ListRow';
 import type { Roster, RosterEntry } from '@/services/api/generated';
 import { formatRupees } from '@/utils/money';
+import { formatCount } from '@/utils/text';
 
 function listFlags(entry: RosterEntry): string[] {
   return [
     entry.indosNo === null && 'No INDoS',
+    entry.missingDocuments.length > 0 &&
+      `${formatCount(entry.missingDocuments.length, 'document')} missing`,
     entry.balance > 0 && `${formatRupees(entry.balance)} due`,
   ].filter((flag) => flag !== false);
 }

@@ -13,6 +13,7 @@ import { PaymentSummary, type PaymentResultProps } from './PaymentSummary';
 import { describePurchase, openReceipt } from './purchases';
 import Ban from 'lucide-react-native/icons/ban';
 import type { PaymentResult } from '@/services/api/generated';
+import { PushPermissionNotice } from '@/components/notifications/PushPermissionNotice';
 
 function describeOutcome(payment: PaymentResult): OutcomeProps {
   const [refund] = payment.refunds;
@@ -51,6 +52,7 @@ export function PaymentSucceeded({ payment }: PaymentResultProps): ReactNode {
           <RefundNotices refunds={payment.refunds} />
           {payment.enrolment && <BalanceNotice enrolment={payment.enrolment} />}
         </PaymentSummary>
+        <PushPermissionNotice />
       </ScrollBody>
       <Footer>
         <Button label="View receipt" onPress={() => openReceipt(payment)} />

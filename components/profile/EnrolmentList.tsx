@@ -4,12 +4,18 @@ import type { ReactElement, ReactNode } from 'react';
 import { EnrolmentCard } from '@/components/enrolments/EnrolmentCard';
 import { QueryList } from '@/components/query/QueryList';
 import { useEnrolments } from '@/hooks/booking/useEnrolments';
+import { WaitlistCards } from '@/components/waitlist/WaitlistCards';
 
 export function EnrolmentList({ header }: { header: ReactElement }): ReactNode {
   return (
     <QueryList
       query={useEnrolments()}
-      header={header}
+      header={
+        <>
+          {header}
+          <WaitlistCards />
+        </>
+      }
       getKey={(enrolment) => enrolment.id}
       renderItem={(enrolment) => <EnrolmentCard enrolment={enrolment} />}
       empty={{

@@ -4,8 +4,8 @@ import { downloadFile, type RemoteFile } from '@/services/api/download';
 import type { FileCache } from '@/services/device/fileCache';
 import { useDevice } from '../useDevice';
 
-// Every document uses this one cache entry, so the next one replaces any that a crash left behind.
-const TEMPORARY_PATH = '/temporary-document';
+// Every document uses this one cache entry, which start-up also removes in case of a crash.
+export const TEMPORARY_PATH = '/temporary-document';
 
 async function downloadTemporaryFile(
   fileCache: FileCache,

@@ -11,6 +11,12 @@ const fileResponseSchema: z.ZodType<FileResponse> = z.object({
   status: z.int().optional(),
 });
 
+function ignoreClientAbort(error: NodeJS.ErrnoException): void {
+  if (error.code !== 'ERR_STREAM_PREMATURE_CLOSE') {
+    throw error;
+  }
+}
+
 export async function sendFile(result: unknown, response: Response): Promise<void> {
   const { contentType, fileName, content, status = 200 } = fileResponseSchema.parse(result);
   if (fileName) {
@@ -18,7 +24,7 @@ export async function sendFile(result: unknown, response: Response): Promise<voi
   }
   response.status(status).type(contentType).set('Cache-Control', 'no-store');
   if (content instanceof Readable) {
-    await pipeline(content, response);
+    await pipeline(content, response).catch(ignoreClientAbort);
   } else {
     response.send(content);
   }

@@ -4,7 +4,7 @@ import { findInvariantViolations } from '../../src/modules/invariants/check-inva
 import { postWithKey } from '../support/booking.ts';
 import { runOverlapping } from '../support/concurrency.ts';
 import { completeDeletion, createOpenRefund, requestDeletion } from '../support/deletion.ts';
-import { createAdmin, createStudent } from '../support/factories.ts';
+import { createBatch, createAdmin, createStudent } from '../support/factories.ts';
 import { readPdfText } from '../support/pdf.ts';
 import {
   attachCertificate,
@@ -19,6 +19,7 @@ import { listRows } from '../support/rows.ts';
 import { receiveCode, signUp } from '../support/sign-in.ts';
 import { context, runJobs } from '../support/test-server.ts';
 import { findTraces } from '../support/traces.ts';
+import { requestCancellation, requestOfficeBooking } from '../support/front-desk.ts';
 
 const IDENTITY = {
   fullName: 'Ishaan Thottathil',
@@ -35,6 +36,21 @@ async function eraseUser(admin, user) {
 }
 
 /** Puts the student's identity everywhere that the product lets it go. */
+async function createOfficeNotes(admin, student) {
+  const reason = `Asked for by ${IDENTITY.fullName}`;
+  const { body: enrolment } = await requestOfficeBooking(admin, student, await createBatch(), {
+    concession: 100_000,
+    concessionReason: reason,
+    expectedNetFee: 900_000,
+    payment: { amount: 900_000, method: 'upi', reference: '9876501234@upi' },
+  }).expect(200);
+  await admin.api
+    .post(`/admin/payments/${enrolment.latestPayment.id}/void`)
+    .send({ reason })
+    .expect(204);
+  await requestCancellation(admin, enrolment, { waiverReason: reason });
+}
+
 async function createStudentWithRecords() {
   const booking = await createFinishedBooking({ studentFields: IDENTITY });
   const { admin, student, enrolment } = booking;
@@ -51,6 +67,7 @@ async function createStudentWithRecords() {
     method: 'upi',
     reference: '9876501234@upi',
   }).expect(200);
+  await createOfficeNotes(admin, student);
   await receiveCode(IDENTITY.email);
   await receiveCode(IDENTITY.mobile);
   return booking;

@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import supertest from 'supertest';
 import * as devFactories from '../../dev/factories.ts';
 import { addDaysToDate } from '../../src/formats/calendar.ts';

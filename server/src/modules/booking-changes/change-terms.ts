@@ -11,6 +11,7 @@ import {
   type CancellationPolicy,
 } from '../institute/cancellation-policy.ts';
 import { lockUserAndReferrer, type User } from '../users/users.ts';
+import { assertCertificateNotIssued } from '../certificates/issued-guard.ts';
 
 export interface ChangeRequest {
   actor: SessionUser;
@@ -45,6 +46,7 @@ export async function getChangeTerms(
   if (!SEAT_TAKEN_STATUSES.includes(enrolment.status)) {
     throw new BusinessRuleError('no_seat', 'This booking has no confirmed seat');
   }
+  await assertCertificateNotIssued(scope, enrolmentId);
   const batch = await getBatch(scope, enrolment.batchId);
   if (actor.role !== 'admin' && !getStudentChangeRights(scope, enrolment, batch)[right]) {
     throw new BusinessRuleError(

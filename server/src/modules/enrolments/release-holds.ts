@@ -59,7 +59,7 @@ export function releaseHold(
  */
 export async function expireHolds(
   scope: DatabaseScope,
-  filter?: { userId: string; batchId?: string },
+  filter?: Partial<UserBatch>,
 ): Promise<void> {
   let query = scope.database
     .selectFrom('enrolments')

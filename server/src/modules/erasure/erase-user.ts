@@ -7,6 +7,8 @@ import { expireHolds } from '../enrolments/release-holds.ts';
 import { lockUser } from '../users/users.ts';
 import { listBlockers } from './blockers.ts';
 import { ERASURE_STEPS } from './erasure-steps.ts';
+import { acquireAdvisoryLock } from '../../database/advisory-lock.ts';
+import { setUserRole } from '../users/staff-roles.ts';
 
 /** Completes a deletion request. Repeating it changes nothing. */
 export async function eraseUser(context: Context, userId: string, adminId: string): Promise<void> {
@@ -17,6 +19,8 @@ export async function eraseUser(context: Context, userId: string, adminId: strin
   await expireHolds(context, { userId });
 
   await runInTransaction(context, async (transaction) => {
+    // setUserRole needs this lock, and it comes before any row lock.
+    await acquireAdvisoryLock(transaction, 'user_roles');
     const user = await lockUser(transaction, userId);
     if (user.erasedAt) {
       return;
@@ -32,6 +36,7 @@ export async function eraseUser(context: Context, userId: string, adminId: strin
       throw new BusinessRuleError('deletion_blocked', `Settle this first: ${blocker.description}`);
     }
 
+    await setUserRole(transaction, { actorId: adminId, userId, role: 'student' });
     const contactHashes = [user.email, user.mobile]
       .filter((contact) => contact !== null)
       .map((contact) => hashWithKey(context.config.secretKey, contact));

@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import type { TransactionScope } from '../../database/transaction.ts';
 import { removeFilesTask } from '../../files/remove-files.ts';
 import { enqueueJob } from '../../jobs/task.ts';
+import { leaveWaitlist } from '../enrolments/waitlist-changes.ts';
 
 interface ErasureSubject {
   userId: string;
@@ -19,6 +20,8 @@ const OWNED_TABLES = [
   'sessions',
   'idempotencyKeys',
   'batchFaculty',
+  'courseFollowers',
+  'waitlistEntries',
 ] as const;
 
 /** Run in this order, in one transaction. A table that holds personal data needs a step. */
@@ -27,6 +30,8 @@ export const ERASURE_STEPS: ErasureStep[] = [
   clearCertificates,
   clearReceiptNames,
   clearPayoutReferences,
+  clearOfficeNotes,
+  leaveWaitlists,
   deleteOwnedRows,
   deleteContactHashes,
   clearUser,
@@ -89,6 +94,45 @@ async function clearPayoutReferences(
     .where('payments.userId', '=', userId)
     .where('refunds.method', '<>', 'gateway')
     .execute();
+}
+
+async function clearOfficeNotes(
+  { database }: TransactionScope,
+  { userId }: ErasureSubject,
+): Promise<void> {
+  await database
+    .updateTable('enrolments')
+    .set({ concessionReason: null, waiverReason: null })
+    .where('userId', '=', userId)
+    .execute();
+  await database
+    .updateTable('payments')
+    .set({ reference: null })
+    .where('userId', '=', userId)
+    .execute();
+  await database
+    .updateTable('paymentVoids')
+    .set({ voidReason: null })
+    .where('paymentId', 'in', (eb) =>
+      eb.selectFrom('payments').select('id').where('userId', '=', userId),
+    )
+    .execute();
+}
+
+// Deleting an entry outright would strand the seat that it was offered.
+async function leaveWaitlists(
+  transaction: TransactionScope,
+  { userId }: ErasureSubject,
+): Promise<void> {
+  const entries = await transaction.database
+    .selectFrom('waitlistEntries')
+    .select(['userId', 'batchId'])
+    .where('userId', '=', userId)
+    .orderBy('batchId')
+    .execute();
+  for (const entry of entries) {
+    await leaveWaitlist(transaction, entry);
+  }
 }
 
 async function deleteOwnedRows(

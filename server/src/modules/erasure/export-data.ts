@@ -15,6 +15,8 @@ const EXPORTED_TABLES = [
   'notifications',
   'sessions',
   'batchFaculty',
+  'courseFollowers',
+  'waitlistEntries',
 ] as const;
 
 /** The sections that need a query of their own. */

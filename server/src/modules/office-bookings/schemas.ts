@@ -10,6 +10,8 @@ import { enrolmentSchema } from '../enrolments/schemas.ts';
 import { officeMethodSchema, paymentSchema } from '../payments/schemas.ts';
 import { emailSchema, phoneNumberSchema } from '../users/contacts.ts';
 import { cdcNoSchema, fullNameSchema, indosNoSchema, userSchema } from '../users/schemas.ts';
+import { certificateSchema } from '../certificates/schemas.ts';
+import { checklistItemSchema } from '../documents/schemas.ts';
 
 const contactStatusSchema = z
   .enum(['unverified', 'office_entered', 'verified'])
@@ -40,6 +42,8 @@ export const studentRecordSchema = z
     student: studentSchema,
     enrolments: z.array(enrolmentSchema),
     payments: z.array(paymentSchema),
+    documentChecklist: z.array(checklistItemSchema),
+    certificates: z.array(certificateSchema),
     officeNotes: z
       .array(z.string())
       .meta({ description: 'The reasons given for concessions, waivers and voids.' }),

@@ -6,6 +6,8 @@ import { listReceipts } from '../payments/payment-views.ts';
 import { isMember } from '../users/member-discount.ts';
 import { getUser, type User } from '../users/users.ts';
 import type { StudentRecord, StudentView } from './schemas.ts';
+import { listUserCertificates } from '../certificates/certificates.ts';
+import { getDocumentChecklist } from '../documents/checklist.ts';
 
 // More than a whole career's courses.
 const ALL_RECORDS = { limit: 1000 };
@@ -19,16 +21,21 @@ export async function getStudentRecord(
   userId: string,
 ): Promise<StudentRecord> {
   await expireHolds(scope, { userId });
-  const [user, enrolments, payments, officeNotes] = await Promise.all([
-    getUser(scope, userId),
-    listEnrolments(scope, userId, ALL_RECORDS),
-    listReceipts(scope, userId, ALL_RECORDS),
-    listOfficeNotes(scope, userId),
-  ]);
+  const [user, enrolments, payments, documentChecklist, certificates, officeNotes] =
+    await Promise.all([
+      getUser(scope, userId),
+      listEnrolments(scope, userId, ALL_RECORDS),
+      listReceipts(scope, userId, ALL_RECORDS),
+      getDocumentChecklist(scope, userId),
+      listUserCertificates(scope, userId),
+      listOfficeNotes(scope, userId),
+    ]);
   return {
     student: toStudentView(scope, user),
     enrolments: enrolments.items,
     payments: payments.items,
+    documentChecklist,
+    certificates,
     officeNotes,
   };
 }

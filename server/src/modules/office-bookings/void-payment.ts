@@ -13,6 +13,7 @@ import { reverseMembershipPayment } from '../memberships/purchase-membership.ts'
 import { notifyUser } from '../notifications/create-notification.ts';
 import { getPayment, type Payment } from '../payments/payments.ts';
 import { lockUserAndReferrer, type User } from '../users/users.ts';
+import { assertCertificateNotIssued } from '../certificates/issued-guard.ts';
 
 interface VoidRequest {
   actorId: string;
@@ -102,6 +103,7 @@ async function reverseEnrolmentPayment(
   enrolmentId: string,
   amount: number,
 ): Promise<void> {
+  await assertCertificateNotIssued(transaction, enrolmentId);
   const enrolment = await getEnrolment(transaction, enrolmentId);
   const paid = enrolment.paid - amount;
   if (enrolment.status === 'cancelled') {

@@ -95,6 +95,7 @@ export function exportRoster({ batch, entries }: Roster): Promise<FileResponse> 
     'CDC no.': (entry) => entry.cdcNo,
     Mobile: (entry) => entry.mobile,
     Email: (entry) => entry.email,
+    'Missing documents': (entry) => entry.missingDocuments.join(', '),
     'Balance (₹)': (entry) => toRupees(entry.balance),
   });
   return writeSpreadsheet(`roster-${batch.courseCode}-${batch.startDate}`, [sheet]);

@@ -60,6 +60,7 @@ const rosterEntrySchema = z
     mobile: z.string().nullable(),
     email: z.string().nullable(),
     status: enrolmentStatusSchema,
+    missingDocuments: z.array(z.string()),
     balance: z.int(),
   })
   .meta({ id: 'RosterEntry' });
