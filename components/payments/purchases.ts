@@ -20,6 +20,8 @@ export function describePurchase(payment: Payment): Purchase {
         linkLabel: 'View membership',
         href: '/membership',
       };
+    case 'olympiad':
+      return { successTitle: 'You are registered', linkLabel: 'View Olympiad', href: '/olympiad' };
   }
 }
 

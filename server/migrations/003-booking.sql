@@ -30,7 +30,7 @@ CREATE UNIQUE INDEX enrolments_one_active ON enrolments (batch_id, user_id)
 CREATE INDEX enrolments_user ON enrolments (user_id, created_at, id);
 CREATE INDEX enrolments_holds ON enrolments (hold_expires_at) WHERE status = 'held';
 
-CREATE TYPE payment_purpose AS ENUM ('course', 'balance', 'membership');
+CREATE TYPE payment_purpose AS ENUM ('course', 'balance', 'membership', 'olympiad');
 CREATE TYPE payment_status AS ENUM ('created', 'succeeded', 'failed');
 CREATE TYPE payment_method AS ENUM ('gateway', 'cash', 'upi', 'bank_transfer');
 

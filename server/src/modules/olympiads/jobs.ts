@@ -1,3 +1,4 @@
 import type { Task } from '../../jobs/task.ts';
+import { issueCertificatesTask } from './certificates.ts';
 
-export const olympiadTasks: Task[] = [];
+export const olympiadTasks: Task[] = [issueCertificatesTask];

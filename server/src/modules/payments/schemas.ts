@@ -32,7 +32,7 @@ export const paymentSchema = z
     id: idSchema,
     userId: idSchema,
     enrolmentId: idSchema.nullable(),
-    purpose: z.enum(['course', 'balance', 'membership']).meta({ id: 'PaymentPurpose' }),
+    purpose: z.enum(['course', 'balance', 'membership', 'olympiad']).meta({ id: 'PaymentPurpose' }),
     description: z.string(),
     amount: z.int(),
     appliedAmount: z.int(),

@@ -1,6 +1,7 @@
 import type { TransactionScope } from '../../database/transaction.ts';
 import { applyEnrolmentPayment } from '../enrolments/apply-payment.ts';
 import { applyMembershipPayment } from '../memberships/purchase-membership.ts';
+import { applyOlympiadPayment } from '../olympiads/entries.ts';
 import type { PaymentApplication } from '../payments/payment-application.ts';
 import type { Payment } from '../payments/payments.ts';
 import type { User } from '../users/users.ts';
@@ -20,5 +21,7 @@ export function applyPurchase(
       return applyEnrolmentPayment(transaction, student, { enrolmentId, amount });
     case 'membership':
       return applyMembershipPayment(transaction, student, payment);
+    case 'olympiad':
+      return applyOlympiadPayment(transaction, student, payment);
   }
 }
