@@ -7,10 +7,12 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
+import { useAttemptSync } from '@/hooks/assessments/useAttemptSync';
 import { useAppStartup } from '@/hooks/useAppStartup';
 import { DeviceContext } from '@/hooks/useDevice';
 import type { DeviceAdapters } from '@/services/device/adapters';
 import { createQueryClient } from '@/services/queryClient';
+import { restoreSavedItems } from '@/store/savedItemStore';
 
 const FONTS = {
   Lexend_400Regular,
@@ -34,6 +36,9 @@ export function AppProviders({
   const isRestored = useAppStartup(adapters, apiUrl, queryClient);
   const [areFontsLoaded, fontError] = useFonts(FONTS);
   const isReady = isRestored && (areFontsLoaded || fontError !== null);
+  useAttemptSync(queryClient, isRestored);
+
+  useEffect(() => void restoreSavedItems(), []);
 
   useEffect(() => {
     if (isReady) {

@@ -1,5 +1,5 @@
 import Share2 from 'lucide-react-native/icons/share-2';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { FlowScreen } from '@/components/navigation/FlowScreen';
 import { QueryFallback } from '@/components/query/QueryView';
 import { IconButton } from '@/components/ui/IconButton';
@@ -16,12 +16,26 @@ interface PdfScreenProps {
   title: string;
   file: Omit<RemoteFile, 'mimeType'>;
   canShare?: boolean;
+  /** Called when the file is on the phone. Pass a stable function. */
+  onOpen?: () => void;
 }
 
-export function PdfScreen({ overline, title, file, canShare = true }: PdfScreenProps): ReactNode {
+export function PdfScreen({
+  overline,
+  title,
+  file,
+  canShare = true,
+  onOpen,
+}: PdfScreenProps): ReactNode {
   const { query, progress } = useRemoteFile({ ...file, mimeType: PDF_MIME_TYPE });
   const { shareFile } = useSharing();
   const uri = query.data;
+
+  useEffect(() => {
+    if (uri !== undefined) {
+      onOpen?.();
+    }
+  }, [uri, onOpen]);
 
   if (uri === undefined) {
     return (
@@ -45,7 +59,7 @@ export function PdfScreen({ overline, title, file, canShare = true }: PdfScreenP
         )
       }
     >
-      <PdfPages uri={uri} />
+      <PdfPages key={uri} uri={uri} />
     </FlowScreen>
   );
 }

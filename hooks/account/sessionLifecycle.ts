@@ -3,6 +3,12 @@ import type { DeviceAdapters } from '@/services/device/adapters';
 import { saveSession } from '@/services/sessionStorage';
 import { useAccountStore } from '@/store/accountStore';
 import { clearCheckoutChoices } from '@/store/checkoutStore';
+import { setSavedItems } from '@/store/savedItemStore';
+
+async function clearDownloads(adapters: DeviceAdapters): Promise<void> {
+  await adapters.fileCache.clear();
+  await setSavedItems([]);
+}
 
 export async function startSession(
   adapters: DeviceAdapters,
@@ -10,7 +16,7 @@ export async function startSession(
 ): Promise<void> {
   const session = { token, userId: user.id, role: user.role };
   // Also cleared here, in case the app was killed during the previous sign-out.
-  await adapters.fileCache.clear();
+  await clearDownloads(adapters);
   await saveSession(adapters.secureStorage, session);
   useAccountStore.setState({ session });
 }
@@ -20,5 +26,5 @@ export async function endSession(adapters: DeviceAdapters): Promise<void> {
   useAccountStore.setState({ session: null });
   clearCheckoutChoices();
   await saveSession(adapters.secureStorage, null);
-  await adapters.fileCache.clear();
+  await clearDownloads(adapters);
 }

@@ -7,7 +7,6 @@ import type { AttemptView } from './schemas.ts';
 export type Attempt = AttemptView & { questionOrder: number[] };
 
 export interface AttemptRow extends Omit<Attempt, 'serverTime' | 'scorePercent' | 'passed'> {
-  acceptsUntil: Date;
   questionCount: number;
   passPercent: number;
   isScoreReleased: boolean;

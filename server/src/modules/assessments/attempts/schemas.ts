@@ -35,6 +35,7 @@ export const attemptSchema = z
     ...attemptSummarySchema.shape,
     testId: idSchema,
     userId: idSchema,
+    acceptsUntil: instantSchema,
     answers: z.array(z.int().nullable()),
     revision: z.int(),
   })

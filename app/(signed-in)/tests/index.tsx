@@ -1,0 +1,23 @@
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import type { ReactNode } from 'react';
+import { TestRow } from '@/components/assessments/TestRow';
+import { FlowScreen } from '@/components/navigation/FlowScreen';
+import { QueryList } from '@/components/query/QueryList';
+import { useTests } from '@/hooks/assessments/useTests';
+
+export default function TestsScreen(): ReactNode {
+  return (
+    <FlowScreen overline="Learn" title="Tests">
+      <QueryList
+        query={useTests()}
+        getKey={(test) => test.id}
+        renderItem={(test) => <TestRow test={test} />}
+        empty={{
+          icon: ClipboardList,
+          title: 'No tests scheduled',
+          description: 'Tests that faculty set for your batches appear here.',
+        }}
+      />
+    </FlowScreen>
+  );
+}

@@ -1,0 +1,107 @@
+import { useState, type ReactNode } from 'react';
+import { z } from 'zod';
+import { ChooseFileButton } from '@/components/files/ChooseFileButton';
+import { SpreadsheetButton } from '@/components/files/SpreadsheetButton';
+import { OnlineButton } from '@/components/form/OnlineButton';
+import { TextField } from '@/components/form/TextField';
+import { ScrollBody } from '@/components/navigation/ScrollBody';
+import { Button } from '@/components/ui/Button';
+import { Footer } from '@/components/ui/Footer';
+import { ErrorNotice } from '@/components/ui/Notice';
+import { Section } from '@/components/ui/Section';
+import { Text } from '@/components/ui/Text';
+import { useQuestionFileImport, useQuestionTextImport } from '@/hooks/faculty/useManagedTests';
+import { useApiForm } from '@/hooks/useApiForm';
+import { useIsOnline } from '@/hooks/useIsOnline';
+import type { Question, QuestionImport } from '@/services/api/generated';
+import { ImportPreview } from './ImportPreview';
+
+// Phones report CSV files under many media types, so the server judges a file by its content.
+const ANY_FILE_TYPE = ['*/*'];
+const EXAMPLE_TEXT = '1. Colour of the port light?\na) Red\nb) Green\nAns: a';
+
+// Not trimmed, so that the line numbers in errors match the pasted text.
+const schema = z.object({ text: z.string().min(1, 'Paste your questions, or choose a file') });
+
+interface QuestionImporterProps {
+  existingCount: number;
+  onAdd: (questions: Question[]) => void;
+  onClose: () => void;
+}
+
+export function QuestionImporter({
+  existingCount,
+  onAdd,
+  onClose,
+}: QuestionImporterProps): ReactNode {
+  const [preview, setPreview] = useState<QuestionImport>();
+  const isOnline = useIsOnline();
+  const fileImport = useQuestionFileImport((result) => setPreview(result));
+  const textImport = useQuestionTextImport();
+  const form = useApiForm({
+    schema,
+    defaultValues: { text: '' },
+    onSubmit: async ({ text }) => setPreview((await textImport.mutateAsync(text)).data),
+  });
+
+  if (preview) {
+    return (
+      <ImportPreview
+        preview={preview}
+        existingCount={existingCount}
+        onBack={() => setPreview(undefined)}
+        onAdd={() => {
+          onAdd(preview.questions);
+          onClose();
+        }}
+      />
+    );
+  }
+  return (
+    <>
+      <ScrollBody>
+        <Section title="Import a file">
+          <Text variant="bodySmall">
+            An .xlsx or CSV file with the columns Question, Option A to Option F, and Answer, or a
+            text file like the example below. Up to 1,000 questions and 2 MB.
+          </Text>
+          <ErrorNotice error={fileImport.error} />
+          <ChooseFileButton
+            label="Choose file"
+            busyLabel="Reading"
+            variant="primary"
+            isCompact
+            mimeTypes={ANY_FILE_TYPE}
+            isBusy={fileImport.isUploading}
+            isDisabled={!isOnline}
+            onChoose={(file) => fileImport.start({ file })}
+          />
+          <SpreadsheetButton
+            label="Get the template"
+            path="/faculty/question-template"
+            baseName="Question template"
+          />
+        </Section>
+        <TextField
+          control={form.control}
+          name="text"
+          label="Or paste questions"
+          placeholder={EXAMPLE_TEXT}
+          multiline
+          autoCorrect={false}
+          className="h-48"
+        />
+      </ScrollBody>
+      <Footer>
+        <OnlineButton
+          label="Preview pasted text"
+          busyLabel="Reading"
+          isBusy={textImport.isPending}
+          error={form.submitError}
+          onPress={form.submit}
+        />
+        <Button label="Cancel import" variant="secondary" isCompact onPress={onClose} />
+      </Footer>
+    </>
+  );
+}
