@@ -4,6 +4,7 @@ import { TestRow } from '@/components/assessments/TestRow';
 import { FlowScreen } from '@/components/navigation/FlowScreen';
 import { QueryList } from '@/components/query/QueryList';
 import { useTests } from '@/hooks/assessments/useTests';
+import { formatDate, splitInstant } from '@/utils/dates';
 
 export default function TestsScreen(): ReactNode {
   return (
@@ -11,6 +12,7 @@ export default function TestsScreen(): ReactNode {
       <QueryList
         query={useTests()}
         getKey={(test) => test.id}
+        getSectionTitle={(test) => formatDate(splitInstant(test.opensAt).date, 'yyyy')}
         renderItem={(test) => <TestRow test={test} />}
         empty={{
           icon: ClipboardList,

@@ -1,5 +1,8 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
+import { runInTransaction } from '../../src/database/transaction.ts';
 import { listOpenTests } from '../../src/modules/assessments/attempts/student-tests.ts';
+import { updateTest } from '../../src/modules/assessments/authoring/edit-tests.ts';
+import { testInputSchema } from '../../src/modules/assessments/authoring/schemas.ts';
 import {
   buildQuestions,
   createCourseTest,
@@ -12,7 +15,14 @@ import { createHold } from '../support/booking.ts';
 import { runOverlapping } from '../support/concurrency.ts';
 import { createFaculty, createStudent } from '../support/factories.ts';
 import { getRow, listRows } from '../support/rows.ts';
-import { clock, context, runJobs } from '../support/test-server.ts';
+import { clock, context, pool, runJobs } from '../support/test-server.ts';
+
+async function countBlockedQueries() {
+  const { rowCount } = await pool.query(
+    "select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'",
+  );
+  return rowCount;
+}
 
 describe('starting an attempt', () => {
   it.each([
@@ -64,18 +74,18 @@ describe('starting an attempt', () => {
     expect(second.id).toBe(first.id);
   });
 
-  it('gives the stored questions when it overlaps an edit', async () => {
-    const { faculty, student, test } = await createCourseTest();
+  it('gives the new questions when it overlaps an edit', async () => {
+    const { faculty, student, test } = await createCourseTest({ questions: buildQuestions(3) });
+    const input = testInputSchema.parse({ ...test, questions: buildQuestions(5) });
+    let pendingAttempt;
 
-    const [, attempt] = await runOverlapping('select from tests for update', [
-      () =>
-        faculty.api
-          .put(`/faculty/tests/${test.id}`)
-          .send({ ...test, questions: buildQuestions(5) }),
-      () => getBody(student, '/tests').then(() => startAttempt(student, test)),
-    ]);
+    await runInTransaction(context, async (transaction) => {
+      await updateTest(transaction, faculty, test.id, input);
+      pendingAttempt = startAttempt(student, test);
+      await vi.waitUntil(countBlockedQueries, { timeout: 30_000 });
+    });
 
-    expect(attempt.questions).toHaveLength((await getRow('tests', test.id)).questionCount);
+    expect((await pendingAttempt).questions).toHaveLength(5);
   });
 
   it('says "Already attempted" after submission', async () => {

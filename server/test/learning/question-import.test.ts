@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+import { writeSpreadsheet } from '../../src/spreadsheets/write-spreadsheet.ts';
 import { createCourseTest, downloadFile } from '../support/assessments.ts';
 import { createFaculty } from '../support/factories.ts';
 
@@ -39,6 +40,7 @@ it.each([
     AIKEN.replace('ANSWER: A', 'Ans. (a) Red').replace('ANSWER: B', 'Ans: b'),
   ],
   ['Aiken text with no empty lines', AIKEN.replace('\n\n', '\n')],
+  ['Aiken text with no-break spaces', AIKEN.replaceAll(' ', '\u00A0')],
   ['double-spaced Aiken text', AIKEN.replaceAll('\n', '\n\n')],
   ['Aiken text under a title', `Lights quiz\n\n${AIKEN}`],
   ['numbered Aiken text directly under a title', `Lights quiz\n${NUMBERED_AIKEN}`],
@@ -110,6 +112,17 @@ describe('errors', () => {
       questions: EXPECTED_QUESTIONS,
       errors: [{ row: 1, message: expect.stringContaining(`Line 1: ${message}`) }],
     });
+  });
+
+  it('refuses a workbook with questions on two sheets', async () => {
+    const sheets = ['Deck', 'Engine'].map((name) => ({
+      name,
+      headings: HEADER.trim().split(','),
+      rows: [['Why?', 'Yes', 'No', '', 'A']],
+    }));
+    const { content } = await writeSpreadsheet('questions', sheets);
+
+    expect((await importFile(content)).code).toBe('several_sheets');
   });
 
   it('accepts 1,000 questions', async () => {

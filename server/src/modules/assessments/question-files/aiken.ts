@@ -1,4 +1,9 @@
-import { QUESTION_NUMBER_PATTERN, toOptionIndex, type RawQuestion } from './validate-questions.ts';
+import {
+  normalizeText,
+  QUESTION_NUMBER_PATTERN,
+  toOptionIndex,
+  type RawQuestion,
+} from './validate-questions.ts';
 
 // `A. Foam`, `a) Foam` or `(a) Foam`, but not an abbreviation such as `A.I.S.` or `e.g.`.
 const OPTION_PATTERN = /^\(?([a-h])(?:\)|\.(?![a-z]\.))\s*(.*)$/i;
@@ -56,7 +61,7 @@ export function readAikenQuestions(text: string): RawQuestion[] {
 function splitLines(text: string): Line[] {
   return text
     .split(/\r\n?|\n/)
-    .map((line, index) => ({ row: index + 1, text: line.trim() }))
+    .map((line, index) => ({ row: index + 1, text: normalizeText(line).trim() }))
     .filter((line) => line.text !== '');
 }
 

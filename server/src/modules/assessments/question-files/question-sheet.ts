@@ -1,8 +1,8 @@
 import type { FileResponse } from '../../../http/route.ts';
 import { readSpreadsheet, type SpreadsheetColumn } from '../../../spreadsheets/read-spreadsheet.ts';
 import { writeSpreadsheet } from '../../../spreadsheets/write-spreadsheet.ts';
-import { OPTION_LETTERS, type Question } from '../schemas.ts';
-import { QUESTION_NUMBER_PATTERN, type RawQuestion } from './validate-questions.ts';
+import { MAX_QUESTION_COUNT, OPTION_LETTERS, type Question } from '../schemas.ts';
+import { normalizeText, QUESTION_NUMBER_PATTERN, type RawQuestion } from './validate-questions.ts';
 
 // A seventh option is read so that it is reported instead of dropped.
 const READ_LETTERS = [...OPTION_LETTERS, 'G'];
@@ -30,13 +30,14 @@ export async function readQuestionSheet(bytes: Buffer): Promise<RawQuestion[]> {
     ({ cells }) => !cells.text || QUESTION_NUMBER_PATTERN.test(cells.text),
   );
   return rows.map(({ rowNumber, cells }) => {
-    const { text = '', answer = '' } = cells;
-    const options = READ_LETTERS.map((letter) => cells[letter] ?? '');
+    const readCell = (key: string): string => normalizeText(cells[key] ?? '');
+    const text = readCell('text');
+    const options = READ_LETTERS.map(readCell);
     return {
       row: rowNumber,
       text: isNumbered ? text.replace(QUESTION_NUMBER_PATTERN, '') : text,
       options: options.slice(0, options.findLastIndex((option) => option !== '') + 1),
-      answer,
+      answer: readCell('answer'),
     };
   });
 }
@@ -45,8 +46,14 @@ export function writeQuestionSheet(baseName: string, questions: Question[]): Pro
   const headings = ['Question', ...OPTION_LETTERS.map((letter) => `Option ${letter}`), 'Answer'];
   const rows = questions.map(({ text, options, correctIndex }) => [
     text,
-    ...OPTION_LETTERS.map((_, index) => options[index] ?? null),
+    ...OPTION_LETTERS.map((_, index) => options[index] ?? ''),
     OPTION_LETTERS[correctIndex] ?? null,
   ]);
-  return writeSpreadsheet(baseName, [{ name: 'Questions', headings, rows }]);
+  // Empty text cells keep a spreadsheet program from turning 21% or 1/2 into a number or a date.
+  const emptyRows = Array.from({ length: MAX_QUESTION_COUNT - rows.length }, () =>
+    headings.map(() => ''),
+  );
+  return writeSpreadsheet(baseName, [
+    { name: 'Questions', headings, rows: [...rows, ...emptyRows] },
+  ]);
 }

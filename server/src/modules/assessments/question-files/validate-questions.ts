@@ -12,7 +12,7 @@ import {
 /** `1.`, `(1)`, `Q1:` or `Question 1`, but not the start of `1.5 miles`. */
 export const QUESTION_NUMBER_PATTERN =
   /^(?:q(?:uestion)?\.? ?\d+(?:\s*[.):-](?!\d)|\s|$)|\(?\d+[.)](?!\d))\s*/i;
-const ANSWER_LETTER_PATTERN = /^(?:option\s*)?\(?([a-z])(?:[.)]+\s*(.*))?$/i;
+const ANSWER_LETTER_PATTERN = /^(?:option\s*)?\(?([a-z])(?:[.)]+\s*(.*))?$/is;
 
 export const questionImportSchema = z
   .object({
@@ -32,6 +32,11 @@ export interface RawQuestion {
   answer: string;
   /** A fault that the file's reader has already found. */
   layoutError?: string;
+}
+
+/** Copied text brings no-break spaces, which keep a line from wrapping, and control characters. */
+export function normalizeText(text: string): string {
+  return text.replace(/\p{Zs}/gu, ' ').replace(/(?!\s)\p{Cc}/gu, '');
 }
 
 export function toOptionIndex(letter: string): number {
