@@ -37,7 +37,7 @@ export const testInputSchema = z
   })
   .meta({ id: 'TestInput' });
 
-export const managedTestSummarySchema = z
+const managedTestSummarySchema = z
   .object({
     ...testSummarySchema.shape,
     isDraft: z.boolean(),
