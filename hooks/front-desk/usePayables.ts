@@ -1,6 +1,7 @@
 import type { Enrolment, OfficePaymentInput } from '@/services/api/generated';
 import { formatDate } from '@/utils/dates';
 import { useMembershipPlan } from '../membership/useMembership';
+import { useManagedOlympiads } from '../olympiad/useOlympiads';
 
 export interface Payable {
   key: string;
@@ -12,6 +13,7 @@ export interface Payable {
 /** What a student with these enrolments could pay for at the counter. */
 export function usePayables(enrolments: Enrolment[]): Payable[] {
   const { data: plan } = useMembershipPlan();
+  const { data: olympiads = [] } = useManagedOlympiads();
   const payables = enrolments
     .filter((enrolment) => enrolment.balance > 0 && !enrolment.isBatchCancelled)
     .map(({ id, batch, balance }): Payable => ({
@@ -27,6 +29,11 @@ export function usePayables(enrolments: Enrolment[]): Payable[] {
       amount: plan.price,
       purchase: { kind: 'membership' },
     });
+  }
+  for (const { id, edition, fee, isRegistrationOpen } of olympiads) {
+    if (isRegistrationOpen && fee > 0) {
+      payables.push({ key: id, label: edition, amount: fee, purchase: { kind: 'olympiad', id } });
+    }
   }
   return payables;
 }

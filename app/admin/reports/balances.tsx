@@ -3,7 +3,7 @@ import HandCoins from 'lucide-react-native/icons/hand-coins';
 import type { ReactNode } from 'react';
 import { FlowScreen } from '@/components/navigation/FlowScreen';
 import { QueryList } from '@/components/query/QueryList';
-import { ExportButton } from '@/components/reports/ExportButton';
+import { SpreadsheetButton } from '@/components/files/SpreadsheetButton';
 import { Badge } from '@/components/ui/Badge';
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
@@ -16,7 +16,13 @@ export default function BalancesReportScreen(): ReactNode {
     <FlowScreen
       overline="Reports"
       title="Balances due"
-      action={<ExportButton path="/admin/reports/balances/export" baseName="balances" />}
+      action={
+        <SpreadsheetButton
+          label="Export"
+          path="/admin/reports/balances/export"
+          baseName="balances"
+        />
+      }
     >
       <QueryList
         query={useBalances()}

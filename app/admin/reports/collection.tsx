@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { DateInput } from '@/components/form/DateInput';
 import { FlowScreen } from '@/components/navigation/FlowScreen';
 import { CollectionList } from '@/components/reports/CollectionList';
-import { ExportButton } from '@/components/reports/ExportButton';
+import { SpreadsheetButton } from '@/components/files/SpreadsheetButton';
 import { getToday } from '@/utils/dates';
 
 export default function CollectionReportScreen(): ReactNode {
@@ -13,7 +13,8 @@ export default function CollectionReportScreen(): ReactNode {
       overline="Reports"
       title="Day's collection"
       action={
-        <ExportButton
+        <SpreadsheetButton
+          label="Export"
           path={`/admin/reports/collection/export?date=${date}`}
           baseName={`collection-${date}`}
         />

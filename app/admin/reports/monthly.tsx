@@ -3,7 +3,7 @@ import { FlowScreen } from '@/components/navigation/FlowScreen';
 import { ScrollBody } from '@/components/navigation/ScrollBody';
 import { QueryView } from '@/components/query/QueryView';
 import { BarRow } from '@/components/reports/BarRow';
-import { ExportButton } from '@/components/reports/ExportButton';
+import { SpreadsheetButton } from '@/components/files/SpreadsheetButton';
 import { Card } from '@/components/ui/Card';
 import { useMonthlyCollection } from '@/hooks/reports/useReports';
 import { formatDate } from '@/utils/dates';
@@ -16,7 +16,13 @@ export default function MonthlyReportScreen(): ReactNode {
     <FlowScreen
       overline="Reports"
       title="Monthly collection"
-      action={<ExportButton path="/admin/reports/monthly/export" baseName="monthly-collection" />}
+      action={
+        <SpreadsheetButton
+          label="Export"
+          path="/admin/reports/monthly/export"
+          baseName="monthly-collection"
+        />
+      }
     >
       <QueryView query={query}>
         {(totals) => (

@@ -7,7 +7,7 @@ import { View } from 'react-native';
 import { FlowScreen } from '@/components/navigation/FlowScreen';
 import { QueryList } from '@/components/query/QueryList';
 import { BarRow } from '@/components/reports/BarRow';
-import { ExportButton } from '@/components/reports/ExportButton';
+import { SpreadsheetButton } from '@/components/files/SpreadsheetButton';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -21,7 +21,8 @@ export default function OccupancyReportScreen(): ReactNode {
       overline="Reports"
       title="Batch occupancy"
       action={
-        <ExportButton
+        <SpreadsheetButton
+          label="Export"
           path={`/admin/reports/occupancy/export?month=${month}`}
           baseName={`occupancy-${month}`}
         />

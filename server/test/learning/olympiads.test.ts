@@ -14,6 +14,7 @@ import { createAdmin, createFaculty, createStudent } from '../support/factories.
 import { readPdfText } from '../support/pdf.ts';
 import { listNotificationTitles, listRows } from '../support/rows.ts';
 import { api, clock, context, gateway, runJobs } from '../support/test-server.ts';
+import { requestOfficePayment, requestVoid } from '../support/front-desk.ts';
 
 /** Registration is open until 11:00, and the test until 12:00. */
 async function createOlympiad(overrides = {}) {
@@ -319,5 +320,37 @@ describe('editions', () => {
     await createEntrant(olympiad);
 
     await olympiad.admin.api.delete(`/admin/olympiads/${olympiad.id}`).expect(422);
+  });
+});
+
+describe('an Olympiad fee paid at the counter', () => {
+  async function payOlympiadFee() {
+    const [admin, student, olympiad] = await Promise.all([
+      createAdmin(),
+      createStudent(),
+      createOlympiad(),
+    ]);
+    const purchase = { kind: 'olympiad', id: olympiad.id };
+    const { body: payment } = await requestOfficePayment(
+      admin,
+      student.id,
+      purchase,
+      olympiad.fee,
+    ).expect(200);
+    return { admin, student, payment };
+  }
+
+  it('registers the student', async () => {
+    const { student } = await payOlympiadFee();
+
+    expect(await listRows('olympiadEntries')).toMatchObject([{ userId: student.id }]);
+  });
+
+  it('is withdrawn by a void', async () => {
+    const { admin, payment } = await payOlympiadFee();
+
+    await requestVoid(admin, payment);
+
+    expect(await listRows('olympiadEntries')).toEqual([]);
   });
 });

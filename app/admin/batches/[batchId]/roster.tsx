@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { RosterList } from '@/components/front-desk/RosterList';
 import { FlowScreen } from '@/components/navigation/FlowScreen';
-import { ExportButton } from '@/components/reports/ExportButton';
+import { SpreadsheetButton } from '@/components/files/SpreadsheetButton';
 import { useRoster } from '@/hooks/front-desk/useRoster';
 
 export default function RosterScreen(): ReactNode {
@@ -15,7 +15,8 @@ export default function RosterScreen(): ReactNode {
       title="Roster"
       action={
         batch && (
-          <ExportButton
+          <SpreadsheetButton
+            label="Export"
             path={`/admin/batches/${batch.id}/roster/export`}
             baseName={`roster-${batch.courseCode}-${batch.startDate}`}
           />

@@ -17,6 +17,8 @@ const EXPORTED_TABLES = [
   'batchFaculty',
   'courseFollowers',
   'waitlistEntries',
+  'attempts',
+  'olympiadEntries',
 ] as const;
 
 /** The sections that need a query of their own. */

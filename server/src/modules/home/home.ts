@@ -7,12 +7,14 @@ import type { ActionItem, Home } from './schemas.ts';
 import { listUpcomingBatches } from './upcoming-batches.ts';
 import { listDocumentActions } from './document-actions.ts';
 import { listCancelledBatchActions, listOfferActions } from './seat-actions.ts';
+import { listTestActions } from './test-actions.ts';
 
 const LATEST_POST_COUNT = 2;
 
 // In display order.
 const ACTION_SOURCES = [
   listOfferActions,
+  listTestActions,
   listCancelledBatchActions,
   listPaymentActions,
   listDocumentActions,

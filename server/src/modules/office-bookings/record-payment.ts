@@ -7,6 +7,7 @@ import type { NewPayment, Payment } from '../payments/payments.ts';
 import { settlePayment } from '../settlement/settle-payment.ts';
 import { lockUserAndReferrer } from '../users/users.ts';
 import type { OfficePaymentInput } from './schemas.ts';
+import { createOlympiadPayment } from '../olympiads/entries.ts';
 
 /** Settles money taken at the counter by the same path, and in the same receipt series, as online. */
 export async function recordOfficePayment(
@@ -37,5 +38,7 @@ async function createPurchasePayment(
     }
     case 'membership':
       return createMembershipPayment(transaction, details);
+    case 'olympiad':
+      return createOlympiadPayment(transaction, { ...details, olympiadId: purchase.id });
   }
 }

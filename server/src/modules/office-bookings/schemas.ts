@@ -95,6 +95,7 @@ export const officePaymentInputSchema = z
     purchase: z.discriminatedUnion('kind', [
       z.object({ kind: z.literal('enrolment'), id: idSchema }),
       z.object({ kind: z.literal('membership') }),
+      z.object({ kind: z.literal('olympiad'), id: idSchema }),
     ]),
     payment: receivedPaymentSchema,
   })

@@ -14,6 +14,7 @@ import { notifyUser } from '../notifications/create-notification.ts';
 import { getPayment, type Payment } from '../payments/payments.ts';
 import { lockUserAndReferrer, type User } from '../users/users.ts';
 import { assertCertificateNotIssued } from '../certificates/issued-guard.ts';
+import { removeOlympiadEntry } from '../olympiads/entries.ts';
 
 interface VoidRequest {
   actorId: string;
@@ -93,6 +94,8 @@ async function reversePurchase(
   if (payment.enrolmentId) {
     await reverseEnrolmentPayment(transaction, payment.enrolmentId, payment.appliedAmount);
     await takeBackReferralReward(transaction, student, payment.enrolmentId);
+  } else if (payment.olympiadId) {
+    await removeOlympiadEntry(transaction, payment.id);
   } else {
     await reverseMembershipPayment(transaction, student, payment);
   }
