@@ -21,6 +21,7 @@ export interface TransactionScope extends DatabaseScope {
  * 2. That user's referrer.
  * 3. Batches, by ascending id. A batch's lock guards its seat counters and its waitlist.
  * 4. The receipt counter.
+ * 5. The month's collection.
  *
  * Work on several users' enrolments runs as one transaction per user.
  */

@@ -74,6 +74,18 @@ it('totals each month without its voids', async () => {
   ]);
 });
 
+it('takes a later void off the month of its receipt', async () => {
+  const mistake = await createCashBooking(admin, await createStudent(), batch, 500_000);
+  clock.freezeAt('2027-03-01T10:00:00+05:30');
+
+  await requestVoid(admin, mistake.latestPayment);
+
+  expect((await getReport('monthly')).items.slice(0, 2)).toEqual([
+    { month: '2027-03', amount: 0 },
+    { month: '2027-02', amount: 1_300_000 },
+  ]);
+});
+
 it.each([
   ['collection/export?date=2027-02-01', 13_000],
   ['balances/export', 7000],

@@ -27,6 +27,7 @@ it.each([
   ['update users set coin_balance = 7', 'coinBalance of user'],
   ["update receipts set receipt_no = 'RC/26-27/000002'", 'sequence number of receipt'],
   ['update receipt_counters set last_sequence_number = 5', 'receipt counter'],
+  ['update monthly_collections set amount = 1', 'collection of month'],
   ['delete from receipts', 'receipt count of payment'],
 ])('after "%s" names the %s', async (statement, expectedName) => {
   await corruptBooking(statement);

@@ -1,5 +1,6 @@
 import { sql, type RawBuilder } from 'kysely';
 import type { DatabaseScope } from '../../database/transaction.ts';
+import { RECEIPT_MONTH } from '../payments/monthly-collections.ts';
 
 interface Comparison {
   id: string;
@@ -75,6 +76,16 @@ const INVARIANTS: Record<string, RawBuilder<Comparison>> = {
     from receipt_counters
     left join receipts on split_part(receipt_no, '/', 2) = financial_year
     group by financial_year`,
+
+  'collection of month': sql`
+    select month as id, coalesce(amount, 0) as stored, coalesce(total, 0) as expected
+    from monthly_collections
+    full join (
+      select ${RECEIPT_MONTH} as month, sum(amount) as total
+      from receipts join payments on payments.id = payment_id
+      where payment_id not in (select payment_id from payment_voids)
+      group by month
+    ) as totals using (month)`,
 };
 
 /** Returns one line for each stored figure that disagrees with its source rows. */

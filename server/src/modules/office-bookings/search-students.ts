@@ -3,6 +3,7 @@ import type { DB } from '../../database/generated/tables.ts';
 import { fetchPage, mapPage, type Page, type PageQuery } from '../../database/paging.ts';
 import type { DatabaseScope } from '../../database/transaction.ts';
 import { parseContact } from '../users/contacts.ts';
+import { buildNameFilter } from '../users/name-search.ts';
 import { indosNoSchema } from '../users/schemas.ts';
 import type { StudentView } from './schemas.ts';
 import { toStudentView } from './student-record.ts';
@@ -27,8 +28,7 @@ function buildSearchFilter(eb: ExpressionBuilder<DB, 'users'>, text: string): Ex
       .where('receiptNo', '=', `RC/${financialYear}/${sequenceNumber.padStart(6, '0')}`);
     return eb('id', '=', payerId);
   }
-  const words = text.replace(/[%_\\]/g, '\\$&').split(/\s+/);
-  return eb.and(words.map((word) => eb('fullName', 'ilike', `%${word}%`)));
+  return buildNameFilter(eb, text);
 }
 
 /** Searches by name, mobile number, email address, INDoS number or receipt number. */

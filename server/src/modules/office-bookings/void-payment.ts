@@ -11,6 +11,7 @@ import { setPaidAmount } from '../enrolments/apply-payment.ts';
 import { getEnrolment, updateEnrolment } from '../enrolments/enrolments.ts';
 import { reverseMembershipPayment } from '../memberships/purchase-membership.ts';
 import { notifyUser } from '../notifications/create-notification.ts';
+import { updateMonthlyCollection } from '../payments/monthly-collections.ts';
 import { getPayment, type Payment } from '../payments/payments.ts';
 import { lockUserAndReferrer, type User } from '../users/users.ts';
 import { assertCertificateNotIssued } from '../certificates/issued-guard.ts';
@@ -67,6 +68,7 @@ export function voidPayment(
       entityId: paymentId,
       summary: `Voided ${subject}`,
     });
+    await updateMonthlyCollection(transaction, paymentId, 'voided');
   });
 }
 

@@ -1,6 +1,7 @@
 import type { TransactionScope } from '../../database/transaction.ts';
 import { getFinancialYear, toDate } from '../../formats/calendar.ts';
 import { getInstitute } from '../institute/institute.ts';
+import { updateMonthlyCollection } from './monthly-collections.ts';
 
 interface NewReceipt {
   paymentId: string;
@@ -29,6 +30,7 @@ export async function issueReceipt(
       instituteGstin: institute.gstin,
     })
     .execute();
+  await updateMonthlyCollection(transaction, newReceipt.paymentId, 'issued');
   return receiptNo;
 }
 

@@ -1,9 +1,9 @@
-import { sql } from 'kysely';
 import { z } from 'zod';
 import { fetchPage, mapPage, type Page, type PageQuery } from '../../database/paging.ts';
 import type { DatabaseScope } from '../../database/transaction.ts';
 import { idSchema } from '../../http/schemas.ts';
 import { parseContact } from './contacts.ts';
+import { buildNameFilter } from './name-search.ts';
 import { roleSchema } from './schemas.ts';
 
 export const roleHolderSchema = z
@@ -31,7 +31,7 @@ export async function listRoleHolders(
       .where(contact.kind, '=', contact.value)
       .where(`${contact.kind}Status`, '<>', 'unverified');
   } else if (search) {
-    query = query.where(sql<boolean>`strpos(lower(full_name), lower(${search})) > 0`);
+    query = query.where((eb) => buildNameFilter(eb, search));
   } else {
     query = query.where('role', '<>', 'student');
   }
