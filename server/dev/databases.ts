@@ -45,14 +45,26 @@ async function runMaintenanceQuery(url: string, statement: string): Promise<pg.Q
   }
 }
 
-export async function dropDatabase(url: string): Promise<void> {
+/** `isForced` ends the database's open connections first. */
+export async function dropDatabase(url: string, { isForced = false } = {}): Promise<void> {
   const name = pg.escapeIdentifier(getDatabaseName(url));
-  await runMaintenanceQuery(url, `drop database if exists ${name}`);
+  await runMaintenanceQuery(
+    url,
+    `drop database if exists ${name} ${isForced ? 'with (force)' : ''}`,
+  );
 }
 
-export async function cloneDatabase(templateUrl: string, url: string): Promise<void> {
+/** `file_copy` is faster for a large template, and forces a checkpoint. */
+export async function cloneDatabase(
+  templateUrl: string,
+  url: string,
+  strategy: 'wal_log' | 'file_copy' = 'wal_log',
+): Promise<void> {
   const [name, templateName] = [url, templateUrl].map(getDatabaseName).map(pg.escapeIdentifier);
-  await runMaintenanceQuery(url, `create database ${name} template ${templateName}`);
+  await runMaintenanceQuery(
+    url,
+    `create database ${name} template ${templateName} strategy ${strategy}`,
+  );
 }
 
 /** Creates the database if it is missing, and migrates it. */

@@ -80,7 +80,7 @@ const previewCors = cors({
   maxAge: 7200,
 });
 const app = createApp(context, [previewCors, createDevRouter(context, { clock, gateway, outbox })]);
-await startServer(context, app, port);
+await startServer(context, app, { port });
 
 console.log(`API: http://localhost:${port}`);
 console.log(`Test logins (their codes appear here): ${Object.values(TEST_LOGINS).join(', ')}`);

@@ -8,11 +8,19 @@ import { createRequestLog } from './http/request-log.ts';
 import { createRouter } from './http/router.ts';
 import { routes } from './routes.ts';
 
+// Compressing a body of about one packet costs more time than it saves.
+const COMPRESSION_THRESHOLD_BYTES = 1500;
+
 /** `entryMiddleware` is whatever the entry point mounts in front of the API. */
 export function createApp(context: Context, entryMiddleware: RequestHandler[] = []): Express {
   const app = express();
   app.set('trust proxy', context.config.trustedProxyCount);
-  app.use(createRequestLog(context.logger), ...entryMiddleware, helmet(), compression());
+  app.use(
+    createRequestLog(context.logger),
+    ...entryMiddleware,
+    helmet(),
+    compression({ threshold: COMPRESSION_THRESHOLD_BYTES }),
+  );
   app.use(createRouter(context, routes));
   app.use(() => {
     throw new NotFoundError('Route');

@@ -81,3 +81,9 @@ export class ServiceUnavailableError extends DomainError {
     super('service_unavailable', message);
   }
 }
+
+export class FileWriteError extends ServiceUnavailableError {
+  constructor(cause: unknown) {
+    super('We could not save the file. Try again.', cause);
+  }
+}

@@ -10,8 +10,8 @@ interface SmtpReceiver {
   close(): void;
 }
 
-/** Starts an SMTP server on a free loopback port that delivers every mail to `outbox`. */
-export async function startSmtpReceiver(outbox: Outbox): Promise<SmtpReceiver> {
+/** Starts an SMTP server on loopback that delivers every mail to `outbox`. */
+export async function startSmtpReceiver(outbox: Outbox, port = 0): Promise<SmtpReceiver> {
   const smtpServer = new SMTPServer({
     disabledCommands: ['STARTTLS', 'AUTH'],
     disableReverseLookup: true,
@@ -26,7 +26,7 @@ export async function startSmtpReceiver(outbox: Outbox): Promise<SmtpReceiver> {
         }, callback);
     },
   });
-  const server = smtpServer.listen(0, '127.0.0.1');
+  const server = smtpServer.listen(port, '127.0.0.1');
   await once(server, 'listening');
   return { url: `smtp://127.0.0.1:${getListeningPort(server)}`, close: () => smtpServer.close() };
 }

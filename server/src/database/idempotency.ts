@@ -1,4 +1,4 @@
-import { subDays } from 'date-fns';
+import { subDays } from 'date-fns/subDays';
 import { BusinessRuleError } from '../errors.ts';
 import { runInTransaction, type DatabaseScope, type TransactionScope } from './transaction.ts';
 

@@ -1,10 +1,10 @@
 import { fileTypeFromFile } from 'file-type';
 import { createReadStream } from 'node:fs';
-import type { Readable } from 'node:stream';
+import { Readable } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
 import type { Context } from '../context.ts';
 import { runInTransaction, type TransactionScope } from '../database/transaction.ts';
-import { DomainError, ServiceUnavailableError, UnsupportedFileError } from '../errors.ts';
+import { DomainError, FileWriteError, UnsupportedFileError } from '../errors.ts';
 import type { UploadedFile } from '../http/upload.ts';
 import { PDF_MEDIA_TYPE } from '../pdf/document.ts';
 import { normalizeImage } from './normalize-image.ts';
@@ -43,7 +43,11 @@ export async function storeUpload<Result>(
   const mediaType = await detectMediaType(upload);
   const { content, size } = await prepareContent(upload.file, mediaType);
   const key = await context.fileStorage.save(content).catch((error: unknown) => {
-    throw new ServiceUnavailableError('We could not save the file. Try again.', error);
+    // An unread stream would keep its file descriptor, and so the upload's disk space.
+    if (content instanceof Readable) {
+      content.destroy();
+    }
+    throw new FileWriteError(error);
   });
   try {
     return await runInTransaction(context, (transaction) =>

@@ -1,5 +1,10 @@
-import { TZDate, tz } from '@date-fns/tz';
-import { addDays, addMonths, differenceInCalendarDays, format } from 'date-fns';
+import { tz } from '@date-fns/tz';
+import { addDays } from 'date-fns/addDays';
+import { addMonths } from 'date-fns/addMonths';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { format } from 'date-fns/format';
+import { formatISO } from 'date-fns/formatISO';
+import { parseISO } from 'date-fns/parseISO';
 import type { Clock } from '../adapters/clock.ts';
 
 // A "date" is a YYYY-MM-DD string in India. An "instant" is a Date.
@@ -20,21 +25,22 @@ export function getStartOfDate(date: string): Date {
   return new Date(`${date}T00:00:00+05:30`);
 }
 
-function toZonedDate(date: string): TZDate {
-  return new TZDate(getStartOfDate(date), INDIA_TIME_ZONE);
+// parseISO reads a date in the process's zone and this writes it back, so that zone cancels out.
+function formatLocalDate(localMidnight: Date): string {
+  return formatISO(localMidnight, { representation: 'date' });
 }
 
 export function addDaysToDate(date: string, dayCount: number): string {
-  return toDate(addDays(toZonedDate(date), dayCount));
+  return formatLocalDate(addDays(parseISO(date), dayCount));
 }
 
 export function addMonthsToDate(date: string, monthCount: number): string {
-  return toDate(addMonths(toZonedDate(date), monthCount));
+  return formatLocalDate(addMonths(parseISO(date), monthCount));
 }
 
 /** Negative when `endDate` is before `startDate`. */
 export function countDaysBetween(startDate: string, endDate: string): number {
-  return differenceInCalendarDays(toZonedDate(endDate), toZonedDate(startDate));
+  return differenceInCalendarDays(parseISO(endDate), parseISO(startDate));
 }
 
 /** The year from 1 April to 31 March that contains `date`, as `26-27`. */
@@ -45,7 +51,7 @@ export function getFinancialYear(date: string): string {
 }
 
 export function formatDate(date: string): string {
-  return format(toZonedDate(date), 'd MMM yyyy');
+  return format(parseISO(date), 'd MMM yyyy');
 }
 
 export function formatDateRange(startDate: string, endDate: string): string {

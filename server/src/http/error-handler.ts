@@ -1,6 +1,7 @@
 import type { ErrorRequestHandler } from 'express';
 import pg from 'pg';
 import type { Logger } from 'pino';
+import { DatabaseUnavailableError } from '../database/kysely-pool.ts';
 import {
   BusinessRuleError,
   DomainError,
@@ -53,6 +54,9 @@ export function createErrorHandler(logger: Logger): ErrorRequestHandler {
 function toDomainError(error: unknown): DomainError {
   if (error instanceof DomainError) {
     return error;
+  }
+  if (error instanceof DatabaseUnavailableError) {
+    return new ServiceUnavailableError('The service is unavailable. Try again in a moment.', error);
   }
   if (error instanceof pg.DatabaseError && INVALID_VALUE_CODES.includes(error.code ?? '')) {
     return new InvalidInputError('The request contains a character or value that is not allowed');

@@ -1,6 +1,5 @@
 import { sql } from 'kysely';
 import { z } from 'zod';
-import { ServiceUnavailableError } from '../errors.ts';
 import { defineRoute } from './route.ts';
 
 export const healthRoute = defineRoute(
@@ -12,11 +11,7 @@ export const healthRoute = defineRoute(
     response: z.object({ status: z.string() }),
   },
   async ({ context }) => {
-    try {
-      await sql`select 1`.execute(context.database);
-    } catch (error) {
-      throw new ServiceUnavailableError('The database is not answering', error);
-    }
+    await sql`select 1`.execute(context.database);
     return { status: 'ok' };
   },
 );

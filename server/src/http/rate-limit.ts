@@ -1,5 +1,6 @@
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 import type { Context } from '../context.ts';
+import { DatabaseUnavailableError } from '../database/kysely-pool.ts';
 import { RateLimitError } from '../errors.ts';
 import { hashWithKey } from '../hashing.ts';
 
@@ -29,7 +30,7 @@ export async function consumeRateLimit(
     await limiter.consume(hashWithKey(context.config.secretKey, subject));
   } catch (rejection) {
     if (!(rejection instanceof RateLimiterRes)) {
-      throw rejection;
+      throw new DatabaseUnavailableError(rejection);
     }
     const seconds = Math.ceil(rejection.msBeforeNext / 1000);
     throw new RateLimitError(

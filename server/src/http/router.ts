@@ -1,5 +1,5 @@
 import express, { Router, type Request, type Response } from 'express';
-import type { z } from 'zod';
+import { z } from 'zod';
 import type { Context } from '../context.ts';
 import type { IdempotencyKey } from '../database/idempotency.ts';
 import { InvalidInputError, type FieldErrors } from '../errors.ts';
@@ -18,7 +18,7 @@ const parseRawBody = express.raw({ type: () => true, limit: '100kb' });
 
 export function createRouter(context: Context, routes: Route[]): Router {
   const router = Router();
-  for (const route of routes) {
+  for (const route of routes.map(compileSchemas)) {
     const expressPath = route.spec.path.replace(/\{(\w+)\}/g, ':$1');
     router[route.spec.method](expressPath, async (request, response) => {
       response.locals.operationId = route.spec.operationId;
@@ -31,6 +31,12 @@ export function createRouter(context: Context, routes: Route[]): Router {
     });
   }
   return router;
+}
+
+function compileSchemas({ spec, handle }: Route): Route {
+  const body = spec.body && z.compile(spec.body);
+  const response = spec.response && z.compile(spec.response);
+  return { spec: { ...spec, body, response }, handle };
 }
 
 async function callHandler(

@@ -1,7 +1,7 @@
 import type { Request, Response } from 'express';
 import multer from 'multer';
 import { rm } from 'node:fs/promises';
-import { InvalidInputError, PayloadTooLargeError } from '../errors.ts';
+import { FileWriteError, InvalidInputError, PayloadTooLargeError } from '../errors.ts';
 import { runMiddleware } from './middleware.ts';
 
 const BYTES_PER_MEGABYTE = 1024 * 1024;
@@ -53,10 +53,12 @@ export async function deleteUpload(request: Request): Promise<void> {
   }
 }
 
-function mapUploadError(error: unknown, limit: UploadLimit): unknown {
+function mapUploadError(error: unknown, limit: UploadLimit): Error {
   if (error instanceof multer.MulterError && error.code === 'LIMIT_FILE_SIZE') {
     return new PayloadTooLargeError(`File too large (max ${limit.maxMegabytes} MB)`);
   }
   const isDiskError = error instanceof Error && 'syscall' in error;
-  return isDiskError ? error : new InvalidInputError('The upload was incomplete. Try again.');
+  return isDiskError
+    ? new FileWriteError(error)
+    : new InvalidInputError('The upload was incomplete. Try again.');
 }

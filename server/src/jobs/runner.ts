@@ -5,6 +5,7 @@ import {
   type Runner,
   type RunnerOptions,
   type TaskList,
+  type WorkerEvents,
 } from 'graphile-worker';
 import type { Context } from '../context.ts';
 import { sweeps, tasks } from './registry.ts';
@@ -35,10 +36,13 @@ export function buildRunnerOptions(context: Context): RunnerOptions {
   return { pgPool: context.pool, taskList, logger, noHandleSignals: true };
 }
 
-export function startJobRunner(context: Context): Promise<Runner> {
+export function startJobRunner(context: Context, events: WorkerEvents): Promise<Runner> {
   return run({
     ...buildRunnerOptions(context),
+    events,
     concurrency: JOB_CONCURRENCY,
+    // Without batching, a failure to record a job's outcome is an unhandled rejection.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     parsedCronItems: parseCronItems(
       sweeps.map((sweep) => ({ task: sweep.name, ...SCHEDULES[sweep.schedule] })),
     ),

@@ -11,10 +11,7 @@ export interface Task<Payload = unknown> {
   run(context: Context, payload: Payload): Promise<void>;
 }
 
-/**
- * Periodic work that finds what is due by Clock. Deadlines use sweeps instead of delayed jobs,
- * because a crashed worker's job stays locked for hours. `run` must be idempotent.
- */
+/** Periodic work that finds what is due by Clock, such as a deadline. `run` must be idempotent. */
 export interface Sweep {
   name: string;
   schedule: 'everyMinute' | 'daily';

@@ -1,4 +1,5 @@
-import { addDays, subDays } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { subDays } from 'date-fns/subDays';
 import type { UserRole } from '../../database/generated/tables.ts';
 import type { DatabaseScope } from '../../database/transaction.ts';
 import { generateToken, hashText } from '../../hashing.ts';

@@ -1,4 +1,5 @@
-import type { CourseRelationKind } from '../../database/generated/tables.ts';
+import { expressionBuilder, sql } from 'kysely';
+import type { CourseRelationKind, DB } from '../../database/generated/tables.ts';
 import type { DatabaseScope } from '../../database/transaction.ts';
 import { FieldRuleError, NotFoundError } from '../../errors.ts';
 import { getToday } from '../../formats/calendar.ts';
@@ -17,16 +18,12 @@ import type {
 /** With ashore dates, lists only courses that have a batch wholly inside them. */
 export function listCourses(scope: DatabaseScope, filter: CourseFilter): Promise<CourseSummary[]> {
   const { ashoreFrom, ashoreUntil } = filter;
-  let upcomingBatches = scope.database
+  // Literal statuses let the prepared plan use the partial indexes, with one probe for each minimum.
+  let upcomingBatches = expressionBuilder<DB, 'courses'>()
     .selectFrom('batches')
-    .select((eb) => [
-      'courseId',
-      eb.fn.min('fee').as('lowestUpcomingFee'),
-      eb.fn.min('startDate').as('nextStartDate'),
-    ])
-    .where('status', 'in', ['open', 'full'])
-    .where('startDate', '>', getToday(scope.clock))
-    .groupBy('courseId');
+    .whereRef('courseId', '=', 'courses.id')
+    .where(sql<boolean>`status in ('open', 'full')`)
+    .where('startDate', '>', getToday(scope.clock));
   if (ashoreFrom) {
     upcomingBatches = upcomingBatches.where('startDate', '>=', ashoreFrom);
   }
@@ -36,19 +33,14 @@ export function listCourses(scope: DatabaseScope, filter: CourseFilter): Promise
 
   return scope.database
     .selectFrom('courses')
-    .leftJoin(upcomingBatches.as('upcoming'), 'upcoming.courseId', 'courses.id')
+    .select(['id', 'code', 'name', 'category', 'durationDays'])
     .select([
-      'id',
-      'code',
-      'name',
-      'category',
-      'durationDays',
-      'lowestUpcomingFee',
-      'nextStartDate',
+      upcomingBatches.select('fee').orderBy('fee').limit(1).as('lowestUpcomingFee'),
+      upcomingBatches.select('startDate').orderBy('startDate').limit(1).as('nextStartDate'),
     ])
     .where('active', '=', true)
     .$if(Boolean(ashoreFrom ?? ashoreUntil), (query) =>
-      query.where('nextStartDate', 'is not', null),
+      query.where((eb) => eb.exists(upcomingBatches)),
     )
     .orderBy('category')
     .orderBy('name')

@@ -1,4 +1,4 @@
-import { addMinutes } from 'date-fns';
+import { addMinutes } from 'date-fns/addMinutes';
 import type { TransactionScope } from '../../database/transaction.ts';
 import { BusinessRuleError, FieldRuleError, NotFoundError } from '../../errors.ts';
 import { formatRupees } from '../../formats/money.ts';

@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import {
   runInTransaction,
   type DatabaseScope,
@@ -64,7 +65,7 @@ export async function expireHolds(
   let query = scope.database
     .selectFrom('enrolments')
     .select(['id', 'userId'])
-    .where('status', '=', 'held')
+    .where('status', '=', sql.lit('held'))
     .where('holdExpiresAt', '<=', scope.clock.now());
   if (filter) {
     query = query.where((eb) => eb.or(filter));

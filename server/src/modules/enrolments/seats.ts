@@ -1,4 +1,5 @@
-import { addHours, min } from 'date-fns';
+import { addHours } from 'date-fns/addHours';
+import { min } from 'date-fns/min';
 import type { BatchStatus } from '../../database/generated/tables.ts';
 import type { TransactionScope } from '../../database/transaction.ts';
 import { formatInstant, getStartOfDate } from '../../formats/calendar.ts';

@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import {
   runInTransaction,
   type DatabaseScope,
@@ -62,7 +63,7 @@ export async function expireOffers(scope: DatabaseScope, batchId?: string): Prom
   let query = scope.database
     .selectFrom('waitlistEntries')
     .selectAll()
-    .where('status', '=', 'offered')
+    .where('status', '=', sql.lit('offered'))
     .where('offerExpiresAt', '<=', scope.clock.now());
   if (batchId) {
     query = query.where('batchId', '=', batchId);

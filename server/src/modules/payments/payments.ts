@@ -1,4 +1,4 @@
-import { addMinutes } from 'date-fns';
+import { addMinutes } from 'date-fns/addMinutes';
 import type { Insertable, Selectable } from 'kysely';
 import type { Payments } from '../../database/generated/tables.ts';
 import type { DatabaseScope, TransactionScope } from '../../database/transaction.ts';

@@ -1,4 +1,5 @@
-import { addDays, addMinutes } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { addMinutes } from 'date-fns/addMinutes';
 import { sql } from 'kysely';
 import type { Context } from '../../context.ts';
 import { callGateway } from '../payments/gateway-orders.ts';

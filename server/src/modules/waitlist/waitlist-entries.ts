@@ -1,4 +1,4 @@
-import type { Selectable } from 'kysely';
+import { sql, type Selectable } from 'kysely';
 import type { WaitlistEntries } from '../../database/generated/tables.ts';
 import type { DatabaseScope, TransactionScope } from '../../database/transaction.ts';
 
@@ -22,7 +22,7 @@ export function findActiveEntry(
     .selectAll()
     .where('userId', '=', userId)
     .where('batchId', '=', batchId)
-    .where('status', 'in', ['waiting', 'offered'])
+    .where(sql<boolean>`status in ('waiting', 'offered')`)
     .executeTakeFirst();
 }
 
