@@ -14,7 +14,7 @@ async function countUnfinishedJobs(context: Context): Promise<number> {
 }
 
 /** Runs the queued jobs, and those that they enqueue, until none is left to run. */
-export async function runQueuedJobs(context: Context): Promise<void> {
+async function runQueuedJobs(context: Context): Promise<void> {
   // runOnce resolves before it has deleted its last job, so the queue itself is checked.
   while ((await countUnfinishedJobs(context)) > 0) {
     await runOnce(buildRunnerOptions(context));

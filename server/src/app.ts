@@ -8,8 +8,8 @@ import { createRequestLog } from './http/request-log.ts';
 import { createRouter } from './http/router.ts';
 import { routes } from './routes.ts';
 
-// Compressing a body of about one packet costs more time than it saves.
-const COMPRESSION_THRESHOLD_BYTES = 1500;
+// Compressing a smaller body saves at most one packet.
+const COMPRESSION_THRESHOLD_BYTES = 2048;
 
 /** `entryMiddleware` is whatever the entry point mounts in front of the API. */
 export function createApp(context: Context, entryMiddleware: RequestHandler[] = []): Express {

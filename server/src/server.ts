@@ -3,6 +3,7 @@ import { once } from 'node:events';
 import type { Server } from 'node:http';
 import type { ListenOptions } from 'node:net';
 import type { Context } from './context.ts';
+import { createHttpServer } from './http/http-server.ts';
 import { JobSupervisor } from './jobs/supervisor.ts';
 
 const SHUTDOWN_TIMEOUT_MS = 20_000;
@@ -19,7 +20,7 @@ export async function startServer(
 ): Promise<Server> {
   const jobSupervisor = new JobSupervisor(context);
   await jobSupervisor.start();
-  const server = app.listen(address);
+  const server = createHttpServer(app).listen(address);
   server.requestTimeout = REQUEST_TIMEOUT_MS;
   server.keepAliveTimeout = KEEP_ALIVE_TIMEOUT_MS;
   await once(server, 'listening');

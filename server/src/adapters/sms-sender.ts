@@ -1,5 +1,5 @@
 /** Indian carriers deliver only registered templates, so a message is a key and its variables. */
-export interface SmsMessage {
+interface SmsMessage {
   templateKey: 'sign_in_code';
   variables: { code: string };
 }

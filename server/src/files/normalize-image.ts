@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import sharp from 'sharp';
 import { UnsupportedFileError } from '../errors.ts';
 
@@ -6,6 +7,9 @@ const MAX_INPUT_MEGAPIXELS = 64;
 
 // Each upload is decoded once, so libvips's cache would only hold memory and file handles.
 sharp.cache(false);
+
+// Concurrent decoding multiplies memory, and fills the thread pool that compresses responses.
+const limitDecoding = pLimit(1);
 
 function rejectDamagedImage(): never {
   throw new UnsupportedFileError('This image is damaged or incomplete. Take or save it again.');
@@ -18,9 +22,8 @@ export async function normalizeImage(filePath: string): Promise<Buffer> {
   if (width * height > MAX_INPUT_MEGAPIXELS * 1_000_000) {
     throw new UnsupportedFileError(`Image too large (max ${MAX_INPUT_MEGAPIXELS} megapixels)`);
   }
-  return image
+  const pipeline = image
     .autoOrient()
-    .resize(MAX_SIDE_PIXELS, MAX_SIDE_PIXELS, { fit: 'inside', withoutEnlargement: true })
-    .toBuffer()
-    .catch(rejectDamagedImage);
+    .resize(MAX_SIDE_PIXELS, MAX_SIDE_PIXELS, { fit: 'inside', withoutEnlargement: true });
+  return limitDecoding(() => pipeline.toBuffer()).catch(rejectDamagedImage);
 }

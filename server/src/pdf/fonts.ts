@@ -4,12 +4,13 @@ import { createRequire } from 'node:module';
 
 const require = createRequire(import.meta.url);
 
-function readFont(weight: string): Buffer {
-  return readFileSync(require.resolve(`@expo-google-fonts/lexend/${weight}/Lexend_${weight}.ttf`));
-}
-
 // pdfkit's built-in fonts have no rupee sign.
-export const FONT_FILES = { regular: readFont('400Regular'), bold: readFont('700Bold') };
+export const FONT_FILES = {
+  regular: readFileSync(
+    require.resolve('@expo-google-fonts/lexend/400Regular/Lexend_400Regular.ttf'),
+  ),
+  bold: readFileSync(require.resolve('@expo-google-fonts/lexend/700Bold/Lexend_700Bold.ttf')),
+};
 
 const regularFont = createFont(FONT_FILES.regular);
 const printableCodePoints = new Set('characterSet' in regularFont ? regularFont.characterSet : []);

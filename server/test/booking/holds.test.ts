@@ -156,3 +156,19 @@ describe('ending a hold', () => {
     expect((await student.api.get('/enrolments')).body.items).toEqual([]);
   });
 });
+
+describe('repeating a request whose process died before it stored the order', () => {
+  it('keeps the hold and fails its payment, so that Retry is offered', async () => {
+    const [student, batch] = [await createStudent(), await createBatch()];
+    await requestHold(student, batch).set('Idempotency-Key', 'first-tap');
+    await database.updateTable('payments').set({ gatewayRef: null, checkoutUrl: null }).execute();
+    clock.advanceSeconds(11);
+
+    const response = await requestHold(student, batch).set('Idempotency-Key', 'first-tap');
+
+    expect(response.body).toMatchObject({
+      enrolment: { status: 'held' },
+      payment: { status: 'failed' },
+    });
+  });
+});

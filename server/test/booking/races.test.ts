@@ -1,4 +1,5 @@
 import { expect, it } from 'vitest';
+import { MAX_CONCURRENT_BOOKINGS } from '../../src/modules/checkout/batch-queue.ts';
 import { expireHolds } from '../../src/modules/enrolments/release-holds.ts';
 import { createHold, requestHold } from '../support/booking.ts';
 import { countStatuses, runOverlapping } from '../support/concurrency.ts';
@@ -20,6 +21,7 @@ it.each([
     const responses = await runOverlapping(
       LOCK_BATCHES,
       students.map((student) => () => requestHold(student, batch)),
+      MAX_CONCURRENT_BOOKINGS,
     );
 
     expect(countStatuses(responses)).toEqual(expected);

@@ -4,9 +4,13 @@ import { databaseUrl, pool } from './test-server.ts';
 
 /**
  * Makes the overlap of `operations` certain: holds the lock that `lockStatement` takes until they
- * are all blocked (or fill the pool), and only then lets them run.
+ * are all blocked (or `maxBlockedCount` of them, by default a full pool), and only then lets them run.
  */
-export async function runOverlapping(lockStatement, operations) {
+export async function runOverlapping(
+  lockStatement,
+  operations,
+  maxBlockedCount = pool.options.max,
+) {
   const client = new pg.Client(databaseUrl);
   await client.connect();
   await client.query(`begin; ${lockStatement}`);
@@ -18,7 +22,7 @@ export async function runOverlapping(lockStatement, operations) {
         const { rowCount } = await client.query(
           "select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'",
         );
-        return rowCount >= Math.min(operations.length, pool.options.max);
+        return rowCount >= Math.min(operations.length, maxBlockedCount);
       },
       { timeout: 30_000, interval: 20 },
     );

@@ -15,6 +15,7 @@ import { runDueJobs } from '../../dev/run-jobs.ts';
 import { createDiskFileStorage } from '../../src/adapters/file-storage.ts';
 import { createApp } from '../../src/app.ts';
 import { connectDatabase } from '../../src/database/connection.ts';
+import { createHttpServer } from '../../src/http/http-server.ts';
 import { createLogger } from '../../src/logger.ts';
 import { createDatabaseReset } from './database-reset.ts';
 
@@ -52,7 +53,7 @@ export const context = {
 
 await gateway.ledger.createTables();
 const resetDatabase = await createDatabaseReset(pool);
-const server = createApp(context).listen(0, '127.0.0.1');
+const server = createHttpServer(createApp(context)).listen(0, '127.0.0.1');
 await once(server, 'listening');
 export const serverUrl = `http://127.0.0.1:${getListeningPort(server)}`;
 gateway.serverUrl = serverUrl;

@@ -1,4 +1,4 @@
-import { sql, type SelectQueryBuilder } from 'kysely';
+import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import type { BatchStatus, DB } from '../../database/generated/tables.ts';
 import type { DatabaseScope } from '../../database/transaction.ts';
 import { NotFoundError } from '../../errors.ts';
@@ -7,6 +7,14 @@ import { isOpenForBooking, selectBatches, type Batch } from './batches.ts';
 import type { BatchView } from './schemas.ts';
 
 export type LiveBatch = Batch & { lapsedSeatCount: number };
+
+export function isExpiredHold(now: Date): RawBuilder<boolean> {
+  return sql`enrolments.status = 'held' and hold_expires_at <= ${now}`;
+}
+
+export function isExpiredOffer(now: Date): RawBuilder<boolean> {
+  return sql`waitlist_entries.status = 'offered' and offer_expires_at <= ${now}`;
+}
 
 /**
  * Also counts the seats of expired holds and offers that no sweep has released yet and that no one
@@ -18,9 +26,9 @@ export function selectLiveBatches(
   const now = scope.clock.now();
   const lapsedSeatCount = sql<number>`case when seats_held = 0 then 0 else greatest(0,
     (select count(*) from enrolments
-      where batch_id = batches.id and status = 'held' and hold_expires_at <= ${now})
+      where batch_id = batches.id and ${isExpiredHold(now)})
     + (select count(*) from waitlist_entries
-      where batch_id = batches.id and status = 'offered' and offer_expires_at <= ${now})
+      where batch_id = batches.id and ${isExpiredOffer(now)})
     - (select count(*) from waitlist_entries where batch_id = batches.id and status = 'waiting')
   ) end`;
   return selectBatches(scope).select(lapsedSeatCount.as('lapsedSeatCount'));

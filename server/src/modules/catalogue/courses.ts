@@ -1,4 +1,5 @@
 import { expressionBuilder, sql } from 'kysely';
+import { coalesceReads } from '../../database/coalesce-reads.ts';
 import type { CourseRelationKind, DB } from '../../database/generated/tables.ts';
 import type { DatabaseScope } from '../../database/transaction.ts';
 import { FieldRuleError, NotFoundError } from '../../errors.ts';
@@ -15,10 +16,18 @@ import type {
   ManagedCourse,
 } from './schemas.ts';
 
+const fetchWholeCatalogue = coalesceReads((scope) => fetchCourses(scope, {}));
+
 /** With ashore dates, lists only courses that have a batch wholly inside them. */
 export function listCourses(scope: DatabaseScope, filter: CourseFilter): Promise<CourseSummary[]> {
+  return (filter.ashoreFrom ?? filter.ashoreUntil)
+    ? fetchCourses(scope, filter)
+    : fetchWholeCatalogue(scope);
+}
+
+function fetchCourses(scope: DatabaseScope, filter: CourseFilter): Promise<CourseSummary[]> {
   const { ashoreFrom, ashoreUntil } = filter;
-  // Literal statuses let the prepared plan use the partial indexes, with one probe for each minimum.
+  // Literals let the prepared plan use the partial indexes, with one probe for each minimum.
   let upcomingBatches = expressionBuilder<DB, 'courses'>()
     .selectFrom('batches')
     .whereRef('courseId', '=', 'courses.id')
@@ -35,8 +44,12 @@ export function listCourses(scope: DatabaseScope, filter: CourseFilter): Promise
     .selectFrom('courses')
     .select(['id', 'code', 'name', 'category', 'durationDays'])
     .select([
-      upcomingBatches.select('fee').orderBy('fee').limit(1).as('lowestUpcomingFee'),
-      upcomingBatches.select('startDate').orderBy('startDate').limit(1).as('nextStartDate'),
+      upcomingBatches.select('fee').orderBy('fee').limit(sql.lit(1)).as('lowestUpcomingFee'),
+      upcomingBatches
+        .select('startDate')
+        .orderBy('startDate')
+        .limit(sql.lit(1))
+        .as('nextStartDate'),
     ])
     .where('active', '=', true)
     .$if(Boolean(ashoreFrom ?? ashoreUntil), (query) =>

@@ -1,15 +1,16 @@
+import { sql } from 'kysely';
 import type { Context } from '../../context.ts';
 import { runIdempotently } from '../../database/idempotency.ts';
 import type { TransactionScope } from '../../database/transaction.ts';
-import { BusinessRuleError, NoSeatsError } from '../../errors.ts';
-import { assertOpenForBooking, getBatch, type Batch } from '../catalogue/batches.ts';
+import { BusinessRuleError, NoSeatsError, NotFoundError } from '../../errors.ts';
+import { assertOpenForBooking, getBatch, selectBatches, type Batch } from '../catalogue/batches.ts';
 import { createEnrolment } from '../enrolments/create-enrolment.ts';
 import { createEnrolmentPayment } from '../enrolments/enrolment-payments.ts';
 import { buildEnrolmentView, toEnrolmentView } from '../enrolments/enrolment-views.ts';
 import { getEnrolment, type Enrolment } from '../enrolments/enrolments.ts';
 import { calculateNextMinPayment } from '../enrolments/pricing.ts';
-import { freeExpiredSeats } from '../enrolments/release-holds.ts';
-import { claimSeat } from '../enrolments/seats.ts';
+import { freeExpiredSeats, hasExpiredSeats } from '../enrolments/release-holds.ts';
+import { claimFreeSeat, claimSeat } from '../enrolments/seats.ts';
 import {
   assertGatewayExists,
   createOrder,
@@ -19,6 +20,8 @@ import {
 import { buildPaymentView } from '../payments/payment-views.ts';
 import type { Payment } from '../payments/payments.ts';
 import { lockUser } from '../users/users.ts';
+import { isActiveEntryOf, type UserBatch } from '../waitlist/waitlist-entries.ts';
+import { runInBatchQueue } from './batch-queue.ts';
 import type { Booking, BookingInput } from './schemas.ts';
 
 const MAX_HOLD_COUNT = 5;
@@ -38,12 +41,12 @@ export async function bookSeat(
   if (input.expectedNetFee > 0) {
     assertGatewayExists(context);
   }
-  await freeExpiredSeats(context, input);
-  const { resourceId, created: hold } = await runIdempotently(
-    context,
-    idempotencyKey,
-    (transaction, id) => holdSeat(transaction, id, input),
-  );
+  const { resourceId, created: hold } = await runInBatchQueue(input.batchId, async () => {
+    const batch = await prepareBatch(context, input);
+    return runIdempotently(context, idempotencyKey, (transaction, id) =>
+      holdSeat(transaction, id, batch, input),
+    );
+  });
   if (!hold) {
     return getStoredBooking(context, resourceId);
   }
@@ -55,15 +58,28 @@ export async function bookSeat(
   };
 }
 
+/** Reads the batch, and releases the expired holds and offers that could block this booking. */
+async function prepareBatch(context: Context, userBatch: UserBatch): Promise<Batch> {
+  const batch = await selectBatches(context)
+    .select(hasExpiredSeats(context.clock.now(), userBatch).as('hasExpiredSeats'))
+    .where('batches.id', '=', userBatch.batchId)
+    .executeTakeFirstOrThrow(() => new NotFoundError('Batch'));
+  if (batch.hasExpiredSeats) {
+    await freeExpiredSeats(context, userBatch);
+  }
+  return batch;
+}
+
 async function holdSeat(
   transaction: TransactionScope,
   enrolmentId: string,
+  batch: Batch,
   { userId, batchId, paymentOption, ...price }: BookingInput & { userId: string },
 ): Promise<Hold> {
   const student = await lockUser(transaction, userId);
-  const batch = await getBatch(transaction, batchId);
   assertOpenForBooking(transaction, batch);
-  await assertBelowHoldLimit(transaction, userId);
+  const { holdCount, isWaitlisted } = await getStudentClaims(transaction, { userId, batchId });
+  assertBelowHoldLimit(holdCount);
 
   const enrolment = await createEnrolment(transaction, {
     id: enrolmentId,
@@ -76,21 +92,36 @@ async function holdSeat(
     amount > 0 ? await createEnrolmentPayment(transaction, { enrolment, batch }, { amount }) : null;
 
   // Last, so that the contended batch row is locked only for the commit.
-  if (!(await claimSeat(transaction, enrolment, payment ? 'held' : 'taken'))) {
+  const seatKind = payment ? 'held' : 'taken';
+  const isClaimed = isWaitlisted
+    ? await claimSeat(transaction, enrolment, seatKind)
+    : await claimFreeSeat(transaction, batchId, seatKind);
+  if (!isClaimed) {
     assertOpenForBooking(transaction, await getBatch(transaction, batchId));
     throw new NoSeatsError();
   }
   return { enrolment, batch, payment };
 }
 
-async function assertBelowHoldLimit(transaction: TransactionScope, userId: string): Promise<void> {
-  const holds = await transaction.database
+/** Needs the user's lock, without which they can neither hold a seat nor join a waitlist. */
+function getStudentClaims(
+  transaction: TransactionScope,
+  userBatch: UserBatch,
+): Promise<{ holdCount: number; isWaitlisted: boolean }> {
+  const activeEntries = sql`select from waitlist_entries where ${isActiveEntryOf(userBatch)}`;
+  // With the status in WHERE, statistics from before a rush favour a scan of every user's holds.
+  return transaction.database
     .selectFrom('enrolments')
-    .select('id')
-    .where('userId', '=', userId)
-    .where('status', '=', 'held')
-    .execute();
-  if (holds.length >= MAX_HOLD_COUNT) {
+    .select([
+      sql<number>`count(*) filter (where status = 'held')`.as('holdCount'),
+      sql<boolean>`exists (${activeEntries})`.as('isWaitlisted'),
+    ])
+    .where('userId', '=', userBatch.userId)
+    .executeTakeFirstOrThrow();
+}
+
+function assertBelowHoldLimit(holdCount: number): void {
+  if (holdCount >= MAX_HOLD_COUNT) {
     throw new BusinessRuleError(
       'too_many_holds',
       `You are already holding ${MAX_HOLD_COUNT} seats. Pay for one or release it first.`,

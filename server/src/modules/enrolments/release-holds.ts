@@ -1,4 +1,4 @@
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import {
   runInTransaction,
   type DatabaseScope,
@@ -6,6 +6,7 @@ import {
 } from '../../database/transaction.ts';
 import type { CancelReason } from '../../database/generated/tables.ts';
 import { BusinessRuleError } from '../../errors.ts';
+import { isExpiredHold, isExpiredOffer } from '../catalogue/batch-views.ts';
 import { changeCoinBalance } from '../coins/coins.ts';
 import { lockUser } from '../users/users.ts';
 import { getEnrolment, getOwnEnrolment, updateEnrolment, type Enrolment } from './enrolments.ts';
@@ -65,8 +66,7 @@ export async function expireHolds(
   let query = scope.database
     .selectFrom('enrolments')
     .select(['id', 'userId'])
-    .where('status', '=', sql.lit('held'))
-    .where('holdExpiresAt', '<=', scope.clock.now());
+    .where(isExpiredHold(scope.clock.now()));
   if (filter) {
     query = query.where((eb) => eb.or(filter));
   }
@@ -81,6 +81,14 @@ export async function freeExpiredSeats(
 ): Promise<void> {
   await expireHolds(scope, { userId, batchId });
   await expireOffers(scope, batchId);
+}
+
+/** Whether `freeExpiredSeats` has anything to release, for a caller that has a query to add it to. */
+export function hasExpiredSeats(now: Date, { userId, batchId }: UserBatch): RawBuilder<boolean> {
+  return sql`(
+    exists (select from enrolments
+      where ${isExpiredHold(now)} and (user_id = ${userId} or batch_id = ${batchId}))
+    or exists (select from waitlist_entries where ${isExpiredOffer(now)} and batch_id = ${batchId}))`;
 }
 
 /** Cancels each hold in a transaction of its own, unless it has been paid meanwhile. */

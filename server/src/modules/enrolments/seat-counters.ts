@@ -18,22 +18,16 @@ export async function changeSeatCounters(
   batchId: string,
   { held = 0, taken = 0, requiredStatuses }: SeatChange,
 ): Promise<boolean> {
-  const seatsLeft = sql<number>`capacity - seats_taken - seats_held - ${held + taken}`;
-  let update = transaction.database
-    .updateTable('batches')
-    .set({
-      seatsHeld: sql`seats_held + ${held}`,
-      seatsTaken: sql`seats_taken + ${taken}`,
-      status: sql`case
+  const { numAffectedRows } = await sql`
+    update batches set
+      seats_held = seats_held + ${held},
+      seats_taken = seats_taken + ${taken},
+      status = case
         when status not in ('open', 'full') then status
-        when ${seatsLeft} = 0 then 'full'
-        else 'open' end`,
-    })
-    .where('id', '=', batchId)
-    .where(seatsLeft, '>=', 0);
-  if (requiredStatuses) {
-    update = update.where('status', 'in', requiredStatuses);
-  }
-  const { numUpdatedRows } = await update.executeTakeFirst();
-  return numUpdatedRows > 0;
+        when seats_taken + seats_held + ${held + taken} = capacity then 'full'
+        else 'open' end
+    where id = ${batchId} and seats_taken + seats_held + ${held + taken} <= capacity
+      and ${requiredStatuses ? sql`status = any(${requiredStatuses})` : sql`true`}
+  `.execute(transaction.database);
+  return numAffectedRows === 1n;
 }

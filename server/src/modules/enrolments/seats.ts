@@ -17,6 +17,8 @@ import { changeSeatCounters } from './seat-counters.ts';
 
 const OFFER_HOURS = 12;
 
+const ONLINE_BOOKABLE_STATUSES: BatchStatus[] = ['open', 'full'];
+
 /** The office can also fill a batch that is closed to online booking. */
 export const OFFICE_BOOKABLE_STATUSES: BatchStatus[] = ['open', 'full', 'closed'];
 
@@ -27,7 +29,7 @@ export async function claimSeat(
   transaction: TransactionScope,
   claimant: UserBatch,
   kind: SeatKind,
-  requiredStatuses: BatchStatus[] = ['open', 'full'],
+  requiredStatuses: BatchStatus[] = ONLINE_BOOKABLE_STATUSES,
 ): Promise<boolean> {
   const entry = await lockActiveEntry(transaction, claimant);
   // An offered seat already counts as held.
@@ -41,6 +43,18 @@ export async function claimSeat(
     await markEntryClosed(transaction, entry.id, 'used');
   }
   return isClaimed;
+}
+
+/** `claimSeat` for an online booking by a user who is known not to be on the waitlist. */
+export function claimFreeSeat(
+  transaction: TransactionScope,
+  batchId: string,
+  kind: SeatKind,
+): Promise<boolean> {
+  return changeSeatCounters(transaction, batchId, {
+    [kind]: 1,
+    requiredStatuses: ONLINE_BOOKABLE_STATUSES,
+  });
 }
 
 /** Locks the batch only if the user is on its waitlist, which few are. */

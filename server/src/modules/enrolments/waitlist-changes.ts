@@ -1,10 +1,10 @@
-import { sql } from 'kysely';
 import {
   runInTransaction,
   type DatabaseScope,
   type TransactionScope,
 } from '../../database/transaction.ts';
 import { BusinessRuleError } from '../../errors.ts';
+import { isExpiredOffer } from '../catalogue/batch-views.ts';
 import { assertOpenForBooking, lockBatch } from '../catalogue/batches.ts';
 import { lockUser } from '../users/users.ts';
 import {
@@ -63,8 +63,7 @@ export async function expireOffers(scope: DatabaseScope, batchId?: string): Prom
   let query = scope.database
     .selectFrom('waitlistEntries')
     .selectAll()
-    .where('status', '=', sql.lit('offered'))
-    .where('offerExpiresAt', '<=', scope.clock.now());
+    .where(isExpiredOffer(scope.clock.now()));
   if (batchId) {
     query = query.where('batchId', '=', batchId);
   }

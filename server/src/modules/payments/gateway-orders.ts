@@ -81,14 +81,18 @@ export async function createOrder(
 
 /** For a repeated request: the first one may still be waiting for the gateway, in any process. */
 export async function waitForOrder(context: Context, paymentId: string): Promise<Payment> {
-  for (let waitedMs = 0; waitedMs <= GATEWAY_TIMEOUT_MS; waitedMs += ORDER_POLL_INTERVAL_MS) {
-    const payment = await getPayment(context, paymentId);
-    if (payment.gatewayRef || payment.status !== 'created') {
-      return payment;
+  let payment = await getPayment(context, paymentId);
+  // Counting from the payment's creation keeps each interrupted repeat from waiting in full again.
+  let ageMs = context.clock.now().getTime() - payment.createdAt.getTime();
+  while (!payment.gatewayRef && payment.status === 'created') {
+    if (ageMs > GATEWAY_TIMEOUT_MS) {
+      // The first request's process ended before it stored an order, so nobody can pay this one.
+      await markPaymentFailed(context, paymentId);
+    } else {
+      await sleep(ORDER_POLL_INTERVAL_MS);
+      ageMs += ORDER_POLL_INTERVAL_MS;
     }
-    await sleep(ORDER_POLL_INTERVAL_MS);
+    payment = await getPayment(context, paymentId);
   }
-  // The first request's process ended before it stored an order, so nobody can pay this one.
-  await markPaymentFailed(context, paymentId);
-  return getPayment(context, paymentId);
+  return payment;
 }

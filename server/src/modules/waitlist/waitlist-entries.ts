@@ -1,4 +1,4 @@
-import { sql, type Selectable } from 'kysely';
+import { sql, type RawBuilder, type Selectable } from 'kysely';
 import type { WaitlistEntries } from '../../database/generated/tables.ts';
 import type { DatabaseScope, TransactionScope } from '../../database/transaction.ts';
 
@@ -13,16 +13,18 @@ export interface UserBatch {
   batchId: string;
 }
 
+export function isActiveEntryOf({ userId, batchId }: UserBatch): RawBuilder<boolean> {
+  return sql`user_id = ${userId} and batch_id = ${batchId} and status in ('waiting', 'offered')`;
+}
+
 export function findActiveEntry(
   scope: DatabaseScope,
-  { userId, batchId }: UserBatch,
+  userBatch: UserBatch,
 ): Promise<WaitlistEntry | undefined> {
   return scope.database
     .selectFrom('waitlistEntries')
     .selectAll()
-    .where('userId', '=', userId)
-    .where('batchId', '=', batchId)
-    .where(sql<boolean>`status in ('waiting', 'offered')`)
+    .where(isActiveEntryOf(userBatch))
     .executeTakeFirst();
 }
 
