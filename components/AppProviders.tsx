@@ -7,6 +7,7 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { useAttemptSync } from '@/hooks/assessments/useAttemptSync';
 import { useAppStartup } from '@/hooks/useAppStartup';
 import { DeviceContext } from '@/hooks/useDevice';
@@ -48,7 +49,9 @@ export function AppProviders({
 
   return (
     <DeviceContext value={adapters}>
-      <QueryClientProvider client={queryClient}>{isReady && children}</QueryClientProvider>
+      <QueryClientProvider client={queryClient}>
+        <KeyboardProvider>{isReady && children}</KeyboardProvider>
+      </QueryClientProvider>
     </DeviceContext>
   );
 }

@@ -6,6 +6,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { useRole } from '@/hooks/account/useCurrentUser';
 import type { Role } from '@/services/api/generated';
 import { FlowScreen } from './FlowScreen';
+import { STACK_OPTIONS } from './stackOptions';
 
 interface AccessProps {
   /** Any signed-in user when left out. */
@@ -32,7 +33,7 @@ function AccessPrompt(): ReactNode {
     <EmptyState
       icon={UserRound}
       title="Sign in to continue"
-      description="Book courses, and keep your receipts, documents and certificates in one place."
+      description="Book courses, study, sit tests and keep your certificates in one place."
       action={{ label: 'Sign in', onPress: () => router.push('/sign-in') }}
     />
   );
@@ -58,7 +59,7 @@ function GuardedScreen({ roles, children }: PropsWithChildren<AccessProps>): Rea
 export function GuardedStack({ roles }: AccessProps): ReactNode {
   return (
     <Stack
-      screenOptions={{ headerShown: false }}
+      screenOptions={STACK_OPTIONS}
       screenLayout={({ children }) => <GuardedScreen roles={roles}>{children}</GuardedScreen>}
     />
   );

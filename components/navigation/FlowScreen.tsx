@@ -1,7 +1,8 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { PropsWithChildren, ReactNode } from 'react';
-import { KeyboardAvoidingView, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FooterHeightProvider } from '@/components/ui/Footer';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { goBack } from './goBack';
@@ -15,9 +16,8 @@ interface FlowScreenProps extends PropsWithChildren {
 /** A full screen with a back button and no tab bar. */
 export function FlowScreen({ overline, title, action, children }: FlowScreenProps): ReactNode {
   const insets = useSafeAreaInsets();
-  // Android draws edge to edge and does not resize the window, so it needs the padding too.
   return (
-    <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+    <FooterHeightProvider>
       <View className="flex-1 bg-background" style={{ paddingTop: insets.top }}>
         <View className="flex-row items-center gap-1 border-b border-border py-2 pl-1 pr-3">
           <IconButton icon={ChevronLeft} label="Back" onPress={goBack} />
@@ -33,6 +33,6 @@ export function FlowScreen({ overline, title, action, children }: FlowScreenProp
         </View>
         {children}
       </View>
-    </KeyboardAvoidingView>
+    </FooterHeightProvider>
   );
 }

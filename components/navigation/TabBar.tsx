@@ -54,6 +54,9 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
             key={routeName}
             role="tab"
             aria-selected={isSelected}
+            // The label cannot grow, so iOS magnifies it on a long press, as in its own tab bars.
+            accessibilityShowsLargeContentViewer
+            accessibilityLargeContentTitle={label}
             onPress={() => navigation.navigate(routeName)}
             className={twMerge(
               'flex-1 items-center justify-center gap-0.5 rounded-full',

@@ -14,9 +14,9 @@ export function TabScreen({ title, leading, action, children }: TabScreenProps):
   const insets = useSafeAreaInsets();
   return (
     <View className="flex-1 bg-background" style={{ paddingTop: insets.top }}>
-      <View className="min-h-16 flex-row items-center gap-3 py-2 pl-4 pr-3">
+      <View className="min-h-16 flex-row flex-wrap content-center items-center gap-3 py-2 pl-4 pr-3">
         {leading}
-        <Text variant="headline" role="heading" className="flex-1">
+        <Text variant="headline" role="heading" className="grow">
           {title}
         </Text>
         {action}

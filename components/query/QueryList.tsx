@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import { useBottomPadding } from '@/components/navigation/bottomPadding';
 import { EmptyState, type EmptyStateProps } from '@/components/ui/EmptyState';
+import { Entrance } from '@/components/ui/Entrance';
 import { Text } from '@/components/ui/Text';
 import { usePalette } from '@/hooks/usePalette';
 import { QueryFallback, StaleDataStrip, type QueryState } from './QueryView';
@@ -46,14 +47,16 @@ export function QueryList<Item>({
     const startsSection =
       title !== undefined && (!previousItem || getSectionTitle?.(previousItem) !== title);
     return (
-      <View className={index === 0 || startsSection ? 'gap-2 px-4 pb-2 pt-4' : 'px-4 pb-2'}>
-        {startsSection && (
-          <Text variant="overline" role="heading">
-            {title}
-          </Text>
-        )}
-        {renderItem(item)}
-      </View>
+      <Entrance index={index}>
+        <View className={index === 0 || startsSection ? 'gap-2 px-4 pb-2 pt-4' : 'px-4 pb-2'}>
+          {startsSection && (
+            <Text variant="overline" role="heading">
+              {title}
+            </Text>
+          )}
+          {renderItem(item)}
+        </View>
+      </Entrance>
     );
   }
 

@@ -1,9 +1,9 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { Modal, ScrollView, View } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
+import { ScrollView, View } from 'react-native';
 import { useHardShadow } from '@/hooks/usePalette';
 import { Button } from './Button';
 import { ErrorNotice } from './Notice';
+import { Overlay } from './Overlay';
 import { Text } from './Text';
 
 interface ConfirmDialogProps extends PropsWithChildren {
@@ -32,16 +32,10 @@ export function ConfirmDialog({
   children,
 }: ConfirmDialogProps): ReactNode {
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType={useReducedMotion() ? 'none' : 'fade'}
-      aria-label={title}
-      onRequestClose={onCancel}
-    >
+    <Overlay label={title} onClose={onCancel}>
       <ScrollView
         className="bg-scrim"
+        keyboardShouldPersistTaps="handled"
         contentContainerClassName="grow items-center justify-center px-6 py-16"
       >
         <View
@@ -65,6 +59,6 @@ export function ConfirmDialog({
           <Button label={cancelLabel} variant="secondary" onPress={onCancel} />
         </View>
       </ScrollView>
-    </Modal>
+    </Overlay>
   );
 }

@@ -1,10 +1,15 @@
 import X from 'lucide-react-native/icons/x';
 import type { PropsWithChildren, ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
+import { Pressable, View } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './IconButton';
+import { Overlay } from './Overlay';
 import { Text } from './Text';
+
+// Between the caret and the keyboard: room for the field's error and the button that follows it.
+const KEYBOARD_CLEARANCE = 160;
+const HEADER_INDEX = 1;
 
 interface SheetProps extends PropsWithChildren {
   title: string;
@@ -14,38 +19,32 @@ interface SheetProps extends PropsWithChildren {
 /** Open for as long as it is rendered. */
 export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
   const insets = useSafeAreaInsets();
+  // The scrim scrolls too, so that the keyboard lifts the whole of a short sheet.
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType={useReducedMotion() ? 'none' : 'fade'}
-      aria-label={title}
-      onRequestClose={onClose}
-    >
-      <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
-        <View className="flex-1 bg-scrim" style={{ paddingTop: insets.top }}>
-          <Pressable
-            accessible={false}
-            tabIndex={-1}
-            onPress={onClose}
-            className="min-h-6 flex-1"
-          />
-          <View className="shrink border-t-4 border-accent bg-background">
+    <Overlay label={title} onClose={onClose}>
+      <View className="flex-1 bg-scrim" style={{ paddingTop: insets.top }}>
+        <KeyboardAwareScrollView
+          bottomOffset={KEYBOARD_CLEARANCE}
+          bounces={false}
+          overScrollMode="never"
+          keyboardShouldPersistTaps="handled"
+          stickyHeaderIndices={[HEADER_INDEX]}
+          contentContainerStyle={{ flexGrow: 1 }}
+        >
+          <Pressable accessible={false} tabIndex={-1} onPress={onClose} className="min-h-6 grow" />
+          <View className="border-t-4 border-accent bg-background">
             <View className="flex-row items-center py-3 pl-6 pr-3">
               <Text variant="headline" role="heading" className="flex-1">
                 {title}
               </Text>
               <IconButton icon={X} label="Close" onPress={onClose} />
             </View>
-            <ScrollView keyboardShouldPersistTaps="handled">
-              <View className="gap-4 px-6" style={{ paddingBottom: insets.bottom + 24 }}>
-                {children}
-              </View>
-            </ScrollView>
           </View>
-        </View>
-      </KeyboardAvoidingView>
-    </Modal>
+          <View className="gap-4 bg-background px-6" style={{ paddingBottom: insets.bottom + 24 }}>
+            {children}
+          </View>
+        </KeyboardAwareScrollView>
+      </View>
+    </Overlay>
   );
 }

@@ -2,14 +2,15 @@ import { useEffect, type ReactNode } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import Animated, { FadeInUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { hideToast, useToastStore } from '@/store/toastStore';
+import { hideToast, registerOpenModal, useToastStore } from '@/store/toastStore';
 import { Text } from './Text';
 
 const TOAST_DURATION_MS = 4000;
 
+/** Announces and times every toast, and draws it while no Modal is open. */
 export function ToastHost(): ReactNode {
   const toast = useToastStore((state) => state.toast);
-  const insets = useSafeAreaInsets();
+  const hasOpenModal = useToastStore((state) => state.openModalCount > 0);
 
   useEffect(() => {
     if (!toast) {
@@ -20,6 +21,18 @@ export function ToastHost(): ReactNode {
     return () => clearTimeout(timer);
   }, [toast]);
 
+  return hasOpenModal ? null : <Toast />;
+}
+
+/** A Modal is a native window above the app, so it draws the toast itself. */
+export function ModalToastHost(): ReactNode {
+  useEffect(() => registerOpenModal(), []);
+  return <Toast />;
+}
+
+function Toast(): ReactNode {
+  const toast = useToastStore((state) => state.toast);
+  const insets = useSafeAreaInsets();
   if (!toast) {
     return null;
   }
