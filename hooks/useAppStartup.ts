@@ -3,13 +3,13 @@ import { router } from 'expo-router';
 import { useEffect, useRef, useState } from 'react';
 import { AppState } from 'react-native';
 import { configureApiClient } from '@/services/api/client';
+import { removeTemporaryFile } from '@/services/api/download';
 import type { DeviceAdapters } from '@/services/device/adapters';
 import { QueryPersistence } from '@/services/queryPersistence';
 import { loadSession } from '@/services/sessionStorage';
 import { useAccountStore } from '@/store/accountStore';
 import { showToast } from '@/store/toastStore';
 import { endSession } from './account/sessionLifecycle';
-import { TEMPORARY_PATH } from './documents/useTemporaryFile';
 
 function connectApiClient(adapters: DeviceAdapters, apiUrl: string): void {
   configureApiClient({
@@ -28,11 +28,20 @@ function connectApiClient(adapters: DeviceAdapters, apiUrl: string): void {
   });
   onlineManager.setEventListener((setOnline) => adapters.network.subscribe(setOnline));
   focusManager.setEventListener((setFocused) => {
-    const subscription = AppState.addEventListener('change', (state) =>
-      setFocused(state === 'active'),
-    );
+    const subscription = AppState.addEventListener('change', (state) => {
+      setFocused(state === 'active');
+      // iOS reports no network change to an app in the background.
+      if (state === 'active') {
+        adapters.network.checkNow();
+      }
+    });
     return () => subscription.remove();
   });
+}
+
+async function deleteTemporaryFiles({ fileCache, filePicker }: DeviceAdapters): Promise<void> {
+  await removeTemporaryFile(fileCache);
+  filePicker.deleteAllCopies();
 }
 
 /** Connects the API client and restores the session and its cache. Returns true when done. */
@@ -56,7 +65,9 @@ export function useAppStartup(
     }
     connectApiClient(adapters, apiUrl);
     void restoreState();
-    void adapters.fileCache.remove(TEMPORARY_PATH);
+    deleteTemporaryFiles(adapters).catch((error: unknown) =>
+      console.warn('Could not delete the temporary files of the previous run', error),
+    );
     return () => persistence.stopSaving();
   }, [adapters, apiUrl, persistence]);
 

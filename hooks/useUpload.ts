@@ -4,6 +4,7 @@ import { uploadFile, type UploadRequestOptions } from '@/services/api/upload';
 import type { PickedFile } from '@/services/device/filePicker';
 import { getErrorMessage, hasErrorCode } from '@/services/errors';
 import { showToast } from '@/store/toastStore';
+import { useDevice } from './useDevice';
 
 interface UploadOptions<Variables, Data> {
   maxMegabytes: number;
@@ -24,7 +25,10 @@ export interface Upload<Variables, Data> {
   error: Error | null;
 }
 
-/** An upload continues after its screen closes, and a failure is then reported in a toast. */
+/**
+ * An upload continues after its screen closes, and a failure is then reported in a toast. A screen
+ * may send a file again, so its copy is deleted once the screen has closed and the upload has ended.
+ */
 export function useUpload<Variables extends { file: PickedFile }, Data>({
   maxMegabytes,
   send,
@@ -33,12 +37,17 @@ export function useUpload<Variables extends { file: PickedFile }, Data>({
   const [progress, setProgress] = useState(0);
   const abortController = useRef<AbortController | null>(null);
   const isMounted = useRef(false);
+  const { filePicker } = useDevice();
+  const [requestsByFile] = useState(() => new Map<PickedFile, Promise<unknown>>());
   useEffect(() => {
     isMounted.current = true;
     return () => {
       isMounted.current = false;
+      for (const [file, request] of requestsByFile) {
+        void Promise.allSettled([request]).then(() => filePicker.deleteCopy(file));
+      }
     };
-  }, []);
+  }, [filePicker, requestsByFile]);
 
   const mutation = useMutation({
     async mutationFn(variables: Variables) {
@@ -49,10 +58,11 @@ export function useUpload<Variables extends { file: PickedFile }, Data>({
         signal: abortController.current.signal,
         onProgress: setProgress,
       };
-      const { data } = await uploadFile(variables.file, options, (requestOptions) =>
+      const request = uploadFile(variables.file, options, (requestOptions) =>
         send(variables, requestOptions),
       );
-      return data;
+      requestsByFile.set(variables.file, request);
+      return (await request).data;
     },
     onSuccess,
     onError(error) {

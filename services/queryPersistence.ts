@@ -5,10 +5,14 @@ import {
   persistQueryClientRestore,
   persistQueryClientSave,
   persistQueryClientSubscribe,
+  type PersistedClient,
   type PersistQueryClientOptions,
 } from '@tanstack/react-query-persist-client';
 import { z } from 'zod';
 import appConfig from '@/app.json';
+
+// Android cannot read back a row over 2 MB, and a UTF-16 code unit takes up to 3 bytes in UTF-8.
+const MAX_CACHE_LENGTH = 600_000;
 
 // A generated query key carries its route's access level as a tag.
 const persistedKeySchema = z.object({ tags: z.tuple([z.enum(['public', 'optional', 'user'])]) });
@@ -18,11 +22,29 @@ function shouldDehydrateQuery(query: Query): boolean {
   return query.state.data !== undefined && persistedKeySchema.safeParse(query.queryKey[0]).success;
 }
 
+/** Stores the most recently fetched queries that fit in `MAX_CACHE_LENGTH`. */
+function serializeCache(cache: PersistedClient): string {
+  const newestFirst = [...cache.clientState.queries].sort(
+    (first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt,
+  );
+  const queries: typeof newestFirst = [];
+  let totalLength = 0;
+  for (const query of newestFirst) {
+    const { length } = JSON.stringify(query);
+    if (totalLength + length <= MAX_CACHE_LENGTH) {
+      queries.push(query);
+      totalLength += length;
+    }
+  }
+  return JSON.stringify({ ...cache, clientState: { ...cache.clientState, queries } });
+}
+
 /** Keeps one account's query cache in AsyncStorage. `userId` is undefined for a visitor. */
 export class QueryPersistence {
   private readonly persister = createAsyncStoragePersister({
     storage: AsyncStorage,
     key: 'query-cache',
+    serialize: serializeCache,
   });
   private unsubscribe: (() => void) | undefined;
 

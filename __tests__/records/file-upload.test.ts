@@ -1,4 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker';
+import { Directory, File, Paths } from 'expo-file-system';
 import { ImageManipulator } from 'expo-image-manipulator';
 import { launchImageLibraryAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
 import NativeFormData from 'react-native/Libraries/Network/FormData';
@@ -7,7 +8,6 @@ import { uploadFile } from '@/services/api/upload';
 import { filePicker } from '@/services/device/filePicker';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
-jest.mock('expo-file-system', () => ({ File: jest.fn(() => ({ size: 1000 })) }));
 jest.mock('expo-image-picker', () => ({
   launchImageLibraryAsync: jest.fn(),
   requestCameraPermissionsAsync: jest.fn(),
@@ -60,6 +60,35 @@ describe('the file picker', () => {
     await expect(filePicker.pickPhoto()).rejects.toThrow('This image is damaged');
   });
 
+  function createCachedFile(directoryName) {
+    const directory = new Directory(Paths.cache, directoryName);
+    directory.create({ idempotent: true });
+    const file = new File(directory, 'passport.heic');
+    file.write('content');
+    return file;
+  }
+
+  it('deletes the full-size copy of a photo once it is compressed', async () => {
+    const original = createCachedFile('ImagePicker');
+    setPickedImage({ width: 900, height: 900 });
+    launchImageLibraryAsync.mockResolvedValue({ assets: [{ uri: original.uri }] });
+
+    await filePicker.pickPhoto();
+
+    expect(original.exists).toBe(false);
+  });
+
+  it.each(['DocumentPicker', 'ImagePicker', 'ImageManipulator'])(
+    'deletes the copies that %s leaves in the cache',
+    (directoryName) => {
+      const copy = createCachedFile(directoryName);
+
+      filePicker.deleteAllCopies();
+
+      expect(copy.exists).toBe(false);
+    },
+  );
+
   it('resolves to undefined when cancelled', async () => {
     getDocumentAsync.mockResolvedValue({ canceled: true, assets: null });
 
@@ -77,6 +106,7 @@ describe('an upload', () => {
   const NodeFormData = FormData;
   afterEach(() => {
     globalThis.FormData = NodeFormData;
+    delete globalThis.XMLHttpRequest;
   });
 
   function startEndlessUpload() {
@@ -87,28 +117,46 @@ describe('an upload', () => {
     return { result, request: send.mock.calls[0][0] };
   }
 
-  it("gives React Native's FormData a file part, not a string", async () => {
+  /** Returns the XMLHttpRequest that axios hands to React Native. */
+  async function uploadPdfThroughAxios() {
+    const request = {
+      open: jest.fn(),
+      setRequestHeader: jest.fn(),
+      send: jest.fn(),
+      upload: { addEventListener: jest.fn() },
+    };
     globalThis.FormData = NativeFormData;
-    // axios reads the global FormData once, when it loads.
-    let api;
-    jest.isolateModules(() => {
-      api = jest.requireActual('@/services/api/generated');
-    });
-    const adapter = jest.fn(async () => ({ status: 200, data: {} }));
+    globalThis.XMLHttpRequest = jest.fn(() => request);
     getDocumentAsync.mockResolvedValue({
       assets: [{ uri: 'file:///cdc.pdf', name: 'cdc.pdf', mimeType: 'application/pdf' }],
     });
     const file = await filePicker.pickFile(['application/pdf']);
     const body = { type: 'cdc', expiresOn: undefined, file: file.formPart };
 
-    await uploadFile(file, { maxMegabytes: 10 }, (options) =>
-      api.uploadDocument({ ...options, adapter, body }),
-    );
+    // axios reads both globals once, when it loads.
+    jest.isolateModules(() => {
+      const { uploadDocument } = jest.requireActual('@/services/api/generated');
+      void uploadFile(file, { maxMegabytes: 10 }, (options) =>
+        uploadDocument({ ...options, body }),
+      );
+    });
+    await jest.advanceTimersByTimeAsync(0);
+    return request;
+  }
 
-    expect(adapter.mock.calls[0][0].data.getParts()).toMatchObject([
+  it("gives React Native's FormData a file part, not a string", async () => {
+    const request = await uploadPdfThroughAxios();
+
+    expect(request.send.mock.lastCall[0].getParts()).toMatchObject([
       { fieldName: 'type', string: 'cdc' },
       { fieldName: 'file', uri: 'file:///cdc.pdf', headers: { 'content-type': 'application/pdf' } },
     ]);
+  });
+
+  it('sets no Content-Type, so that the phone adds its own with the boundary', async () => {
+    const request = await uploadPdfThroughAxios();
+
+    expect(request.setRequestHeader.mock.calls.map(([name]) => name)).toEqual(['Accept']);
   });
 
   it('accepts exactly 10,485,760 bytes', async () => {

@@ -4,6 +4,7 @@ import { FlowScreen } from '@/components/navigation/FlowScreen';
 import { QueryFallback } from '@/components/query/QueryView';
 import { IconButton } from '@/components/ui/IconButton';
 import { ProgressBar } from '@/components/ui/ProgressBar';
+import { useRole } from '@/hooks/account/useCurrentUser';
 import { useRemoteFile } from '@/hooks/useRemoteFile';
 import { useSharing } from '@/hooks/useSharing';
 import type { RemoteFile } from '@/services/api/download';
@@ -14,7 +15,7 @@ const PDF_MIME_TYPE = 'application/pdf';
 interface PdfScreenProps {
   overline: string;
   title: string;
-  file: Omit<RemoteFile, 'mimeType'>;
+  file: Omit<RemoteFile, 'mimeType' | 'isTemporary'>;
   canShare?: boolean;
   /** Called when the file is on the phone. Pass a stable function. */
   onOpen?: () => void;
@@ -27,7 +28,9 @@ export function PdfScreen({
   canShare = true,
   onOpen,
 }: PdfScreenProps): ReactNode {
-  const { query, progress } = useRemoteFile({ ...file, mimeType: PDF_MIME_TYPE });
+  // An admin opens other people's receipts and certificates. Only study material is immutable.
+  const isTemporary = useRole() === 'admin' && !file.isImmutable;
+  const { query, progress } = useRemoteFile({ ...file, isTemporary, mimeType: PDF_MIME_TYPE });
   const { shareFile } = useSharing();
   const uri = query.data;
 

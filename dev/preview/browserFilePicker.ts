@@ -28,4 +28,6 @@ export const browserFilePicker: FilePicker = {
   takePhoto: () => pickFile(IMAGE_TYPES),
   pickPhoto: () => pickFile(IMAGE_TYPES),
   pickFile,
+  deleteCopy: ({ uri }) => URL.revokeObjectURL(uri),
+  deleteAllCopies: () => undefined,
 };

@@ -1,7 +1,8 @@
 import { render, screen } from '@testing-library/react-native';
 import { ExpoRoot } from 'expo-router';
 import { getMockContext } from 'expo-router/testing-library';
-import { AppProviders } from '@/components/AppProviders';
+import type { ReactNode } from 'react';
+import { AppProviders, type AppEnvironment } from '@/components/AppProviders';
 import type { User } from '@/services/api/generated';
 import { saveSession } from '@/services/sessionStorage';
 import { advanceTime } from './actions';
@@ -13,6 +14,15 @@ interface RenderOptions {
   /** Signed in with the token `test-token`. A visitor when left out. */
   user?: User;
   device?: TestDevice;
+}
+
+/** Without `path`, the router asks the platform for the link that launched the app. */
+export function TestRoot({ path, ...environment }: AppEnvironment & { path?: string }): ReactNode {
+  return (
+    <AppProviders {...environment}>
+      <ExpoRoot context={getMockContext('./app')} location={path} />
+    </AppProviders>
+  );
 }
 
 /** Starts the whole app, with its real router, at `path`. */
@@ -29,11 +39,7 @@ export async function renderApp(
       role: user.role,
     });
   }
-  render(
-    <AppProviders adapters={device} apiUrl="https://api.test">
-      <ExpoRoot context={getMockContext('./app')} location={path} />
-    </AppProviders>,
-  );
+  render(<TestRoot adapters={device} apiUrl="https://api.test" path={path} />);
   await advanceTime(0);
   await advanceTime(0);
   return device;

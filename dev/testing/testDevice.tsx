@@ -26,12 +26,12 @@ function createSecureStorage(): SecureStorage {
 function createFileCache(cachedPaths: Set<string>): FileCache {
   return {
     find: async ({ path }) => (cachedPaths.has(path) ? `file://${path}` : undefined),
-    download: jest.fn(async ({ path }) => {
+    download: jest.fn(async ({ path }, { url }) => {
       if (!backend.isReachable) {
         throw new Error(`Cannot download ${path} while offline`);
       }
       cachedPaths.add(path);
-      return `file://${path}`;
+      return url.replace(new URL(url).origin, 'file://');
     }),
     remove: async (path) => void cachedPaths.delete(path),
     clear: async () => cachedPaths.clear(),
@@ -65,6 +65,8 @@ export function createTestDevice(): TestDevice {
       takePhoto: createAsyncMock(),
       pickPhoto: createAsyncMock(),
       pickFile: createAsyncMock(),
+      deleteCopy: jest.fn(),
+      deleteAllCopies: jest.fn(),
     },
     haptics: { play: jest.fn() },
     push: createTestPush(),

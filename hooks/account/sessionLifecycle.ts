@@ -5,9 +5,10 @@ import { useAccountStore } from '@/store/accountStore';
 import { clearCheckoutChoices } from '@/store/checkoutStore';
 import { setSavedItems } from '@/store/savedItemStore';
 
-async function clearDownloads(adapters: DeviceAdapters): Promise<void> {
+async function clearFiles(adapters: DeviceAdapters): Promise<void> {
   await adapters.fileCache.clear();
   await setSavedItems([]);
+  adapters.filePicker.deleteAllCopies();
 }
 
 export async function startSession(
@@ -16,7 +17,7 @@ export async function startSession(
 ): Promise<void> {
   const session = { token, userId: user.id, role: user.role };
   // Also cleared here, in case the app was killed during the previous sign-out.
-  await clearDownloads(adapters);
+  await clearFiles(adapters);
   await saveSession(adapters.secureStorage, session);
   useAccountStore.setState({ session });
 }
@@ -26,5 +27,5 @@ export async function endSession(adapters: DeviceAdapters): Promise<void> {
   useAccountStore.setState({ session: null });
   clearCheckoutChoices();
   await saveSession(adapters.secureStorage, null);
-  await clearDownloads(adapters);
+  await clearFiles(adapters);
 }

@@ -1,5 +1,6 @@
 import { CryptoDigestAlgorithm, digestStringAsync, randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
+import { deleteIfExists } from './deleteIfExists';
 
 interface CacheEntry {
   path: string;
@@ -32,12 +33,6 @@ async function getEntryDirectory(path: string): Promise<Directory> {
     getRootDirectory(),
     await digestStringAsync(CryptoDigestAlgorithm.SHA256, path),
   );
-}
-
-function deleteIfExists(entry: File | Directory): void {
-  if (entry.exists) {
-    entry.delete();
-  }
 }
 
 export const fileCache: FileCache = {

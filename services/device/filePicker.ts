@@ -1,5 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { File } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import {
   launchCameraAsync,
@@ -8,9 +8,13 @@ import {
   type ImagePickerResult,
 } from 'expo-image-picker';
 import { AppError } from '../errors';
+import { deleteIfExists } from './deleteIfExists';
 
 const MAX_IMAGE_SIDE = 2000;
 const JPEG_QUALITY = 0.8;
+
+// The subdirectories of the cache in which the three libraries leave their copies.
+const COPY_DIRECTORY_NAMES = ['DocumentPicker', 'ImagePicker', 'ImageManipulator'];
 
 export interface PickedFile {
   uri: string;
@@ -20,12 +24,15 @@ export interface PickedFile {
   formPart: Blob;
 }
 
-/** Each method resolves to undefined on cancel. An image comes back as a JPEG of at most 2000 px. */
+/** A picker resolves to undefined on cancel. An image comes back as a JPEG of at most 2000 px. */
 export interface FilePicker {
   /** Rejects with the code `permission_denied` when the camera may not be used. */
   takePhoto(): Promise<PickedFile | undefined>;
   pickPhoto(): Promise<PickedFile | undefined>;
   pickFile(mimeTypes: string[]): Promise<PickedFile | undefined>;
+  /** A picked file is the app's own copy, so the user's original is never deleted. */
+  deleteCopy(file: PickedFile): void;
+  deleteAllCopies(): void;
 }
 
 function toPickedFile(uri: string, name: string, type: string): PickedFile {
@@ -49,6 +56,7 @@ async function compressImage(uri: string): Promise<PickedFile> {
     image = await manipulator.resize(size).renderAsync();
   }
   const result = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+  deleteIfExists(new File(uri));
   return toPickedFile(result.uri, 'photo.jpg', 'image/jpeg');
 }
 
@@ -82,5 +90,11 @@ export const filePicker: FilePicker = {
     }
     const { uri, name, mimeType = 'application/octet-stream' } = asset;
     return mimeType.startsWith('image/') ? compressImage(uri) : toPickedFile(uri, name, mimeType);
+  },
+
+  deleteCopy: ({ uri }) => deleteIfExists(new File(uri)),
+
+  deleteAllCopies() {
+    COPY_DIRECTORY_NAMES.forEach((name) => deleteIfExists(new Directory(Paths.cache, name)));
   },
 };

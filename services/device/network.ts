@@ -15,9 +15,12 @@ export function createNetwork(apiUrl: string): Network {
   });
   return {
     subscribe: (listener) =>
-      NetInfo.addEventListener((state) => {
-        // Both are null while a check is running.
-        listener(state.isConnected !== false && state.isInternetReachable !== false);
+      NetInfo.addEventListener(({ isConnected, isInternetReachable }) => {
+        const isOnline = isConnected === false ? false : isInternetReachable;
+        // Null means that a check is running, and the last result stands until it ends.
+        if (typeof isOnline === 'boolean') {
+          listener(isOnline);
+        }
       }),
     checkNow: () => void NetInfo.refresh(),
   };
