@@ -4,6 +4,9 @@ import { parseISO } from 'date-fns/parseISO';
 import type { ComponentType, ReactNode } from 'react';
 import { Platform } from 'react-native';
 
+// Given a maximum and no minimum, the Android dialog moves every earlier date to 1 January 1970.
+const DEFAULT_MIN_DATE = '1900-01-01';
+
 export interface DatePickerProps {
   mode: 'date' | 'time';
   /** YYYY-MM-DD or HH:mm. */
@@ -23,7 +26,7 @@ export type DatePicker =
 interface NativePickerProps {
   mode: DatePickerProps['mode'];
   value: Date;
-  minimumDate?: Date;
+  minimumDate: Date;
   maximumDate?: Date;
   onValueChange: (event: unknown, date: Date) => void;
 }
@@ -39,7 +42,7 @@ function toNativeProps({
   return {
     mode,
     value: parseISO(mode === 'date' ? `${value}T12:00` : `2000-01-01T${value}`),
-    minimumDate: minDate ? parseISO(`${minDate}T00:00`) : undefined,
+    minimumDate: parseISO(`${minDate || DEFAULT_MIN_DATE}T00:00`),
     maximumDate: maxDate ? parseISO(`${maxDate}T23:59`) : undefined,
     onValueChange: (_event, date) =>
       onChange(format(date, mode === 'date' ? 'yyyy-MM-dd' : 'HH:mm')),
