@@ -43,6 +43,28 @@ describe('a tapped push', () => {
     expect(await screen.findByText('No upcoming batches')).toBeOnTheScreen();
   });
 
+  it('marks its inbox row read', async () => {
+    backend.setResponse('markNotificationRead');
+
+    await renderApp('/', {
+      user: buildUser(),
+      device: createDevice({ launchLink: '/courses/course-1' }),
+    });
+
+    expect(backend.getRequests('markNotificationRead')).toMatchObject([
+      { path: '/notifications/notification-1/read' },
+    ]);
+  });
+
+  it('marks nothing read when two unread rows have its link', async () => {
+    const notifications = ['first', 'second'].map((id) => buildNotification({ id, link: '/news' }));
+    backend.setResponse('listNotifications', buildPage(notifications));
+
+    await renderApp('/', { user: buildUser(), device: createDevice({ launchLink: '/news' }) });
+
+    expect(backend.getRequests('markNotificationRead')).toEqual([]);
+  });
+
   it('opens its screen through sign-in', async () => {
     backend.setResponse('requestCode');
     backend.setResponse('verifyCode', { token: 'new-token', user: buildUser() });

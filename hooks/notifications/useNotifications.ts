@@ -1,6 +1,7 @@
 import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
 import {
   followCourse,
+  listNotifications,
   markAllNotificationsRead,
   markNotificationRead,
   unfollowCourse,
@@ -24,6 +25,19 @@ export function useMarkRead(): UseMutationResult<unknown, Error, string> {
   return useMutation({
     mutationFn: (notificationId: string) => markNotificationRead({ path: { notificationId } }),
   });
+}
+
+// A push has a link but no notification id, so unread rows that share a link all stay unread.
+async function markReadByLink(link: string): Promise<void> {
+  const { data } = await listNotifications();
+  const [match, ...otherMatches] = data.items.filter((item) => !item.readAt && item.link === link);
+  if (match && otherMatches.length === 0) {
+    await markNotificationRead({ path: { notificationId: match.id } });
+  }
+}
+
+export function useMarkReadByLink(): UseMutationResult<void, Error, string> {
+  return useMutation({ mutationFn: markReadByLink });
 }
 
 export function useMarkAllRead(): UseMutationResult<unknown, Error, void> {

@@ -10,6 +10,7 @@ import { isInAppRoute } from '@/utils/routes';
 import { useDevice } from '../useDevice';
 import { useInstitute } from '../useInstitute';
 import { useIsOnline } from '../useIsOnline';
+import { useMarkReadByLink } from './useNotifications';
 
 const PERMISSION_QUERY_KEY = ['push-permission'];
 
@@ -70,12 +71,18 @@ export function usePushRegistration(): void {
 export function usePushMessages(): void {
   const { push } = useDevice();
   const queryClient = useQueryClient();
+  const { mutate: markRead } = useMarkReadByLink();
   useEffect(
     () =>
       push.subscribeToMessages({
         onReceive: () => void queryClient.invalidateQueries(),
-        onTap: (link) => router.push(isInAppRoute(link) ? link : '/notifications'),
+        onTap(link) {
+          router.push(isInAppRoute(link) ? link : '/notifications');
+          if (isInAppRoute(link) && useAccountStore.getState().session) {
+            markRead(link);
+          }
+        },
       }),
-    [push, queryClient],
+    [push, queryClient, markRead],
   );
 }

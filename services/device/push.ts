@@ -40,6 +40,12 @@ async function createAndroidChannel(): Promise<void> {
   }
 }
 
+// FCM's `data` arrives as `content.data`, but the custom keys of an APNs payload only in the trigger.
+function readLink({ content, trigger }: Notifications.NotificationRequest): unknown {
+  const apnsPayload = trigger && 'payload' in trigger ? trigger.payload : undefined;
+  return content.data?.link ?? apnsPayload?.link;
+}
+
 export const push: Push = {
   getPermission: async () => toPermission(await Notifications.getPermissionsAsync()),
 
@@ -64,7 +70,7 @@ export const push: Push = {
   subscribeToMessages({ onReceive, onTap }) {
     function handleTap(response: Notifications.NotificationResponse): void {
       Notifications.clearLastNotificationResponse();
-      onTap(response.notification.request.content.data?.link);
+      onTap(readLink(response.notification.request));
     }
 
     // Without a handler, a push that arrives while the app is open is not shown.
