@@ -3,7 +3,7 @@ import { execSync } from 'node:child_process';
 import { readFileSync, statSync } from 'node:fs';
 
 const MAX_BUNDLE_BYTES = 8_000_000;
-const DEVELOPMENT_SOURCE_PATTERN = /^\/?(dev|e2e|__tests__|server)\//;
+const DEVELOPMENT_SOURCE_PATTERN = /^\/?(dev|e2e|bench|__tests__|server)\//;
 
 // Hermes ships no compiler for Linux on Arm.
 const canCompileBytecode = !(process.platform === 'linux' && process.arch === 'arm64');

@@ -1,6 +1,9 @@
 import {
+  hashKey,
+  onlineManager,
   useInfiniteQuery,
   useQuery,
+  useQueryClient,
   type InfiniteData,
   type QueryKey,
   type UseInfiniteQueryOptions,
@@ -9,6 +12,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
+import { useEffectEvent, useLayoutEffect } from 'react';
 
 export const SEAT_REFRESH_INTERVAL_MS = 10_000;
 
@@ -30,7 +34,25 @@ function flattenPages<Item>(data: InfiniteData<Page<Item>>): Item[] {
   return data.pages.flatMap((page) => page.items);
 }
 
-/** The same for a generated `…InfiniteOptions`. Its `data` is the items of all loaded pages. */
+// A refetch requests every cached page in turn, so a list that opens online keeps only its first.
+function useFirstPageOnMount(queryKey: QueryKey): void {
+  const queryClient = useQueryClient();
+  const dropLaterPages = useEffectEvent(() => {
+    const state = queryClient.getQueryState<InfiniteData<unknown>>(queryKey);
+    if (state?.data && state.data.pages.length > 1 && onlineManager.isOnline()) {
+      const { pages, pageParams } = state.data;
+      queryClient.setQueryData(
+        queryKey,
+        { pages: pages.slice(0, 1), pageParams: pageParams.slice(0, 1) },
+        { updatedAt: state.dataUpdatedAt },
+      );
+    }
+  });
+  const queryHash = hashKey(queryKey);
+  useLayoutEffect(() => dropLaterPages(), [queryHash]);
+}
+
+/** `useScreenQuery` for a generated `…InfiniteOptions`. `data` is the items of all loaded pages. */
 export function usePagedQuery<Item, Key extends QueryKey, PageParam>(
   options: Pick<
     UseInfiniteQueryOptions<Page<Item>, Error, unknown, Key, PageParam | string>,
@@ -38,6 +60,7 @@ export function usePagedQuery<Item, Key extends QueryKey, PageParam>(
   >,
   { enabled = true } = {},
 ): PagedQuery<Item> {
+  useFirstPageOnMount(options.queryKey);
   return useInfiniteQuery({
     ...options,
     enabled,

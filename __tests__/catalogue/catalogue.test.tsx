@@ -40,6 +40,12 @@ describe('Catalogue', () => {
     expect(screen.queryByText('AFF')).toBeNull();
   });
 
+  it('says when it was last updated while online', async () => {
+    await renderApp('/courses');
+
+    expect(await screen.findByText('Last updated 1 Feb 2027, 10:00 am IST')).toBeOnTheScreen();
+  });
+
   it('filters by group', async () => {
     await renderApp('/courses');
 

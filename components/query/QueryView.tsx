@@ -71,6 +71,18 @@ export function QueryFallback({ query }: { query: QueryState<unknown> }): ReactN
   );
 }
 
+/** Shown while the data is current. Otherwise `StaleDataStrip` gives the same time. */
+export function LastUpdatedCaption({ query }: { query: QueryState<unknown> }): ReactNode {
+  if (!useIsOnline() || query.error || query.data === undefined) {
+    return null;
+  }
+  return (
+    <Text variant="caption" className="px-4 pt-3">
+      Last updated {formatInstant(query.dataUpdatedAt)}
+    </Text>
+  );
+}
+
 export function StaleDataStrip({ query }: { query: QueryState<unknown> }): ReactNode {
   const isOnline = useIsOnline();
   if (query.data === undefined || (isOnline && !query.error)) {
