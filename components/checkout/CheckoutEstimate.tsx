@@ -3,15 +3,17 @@ import { View } from 'react-native';
 import { BatchSummaryRow } from '@/components/catalogue/BatchSummaryRow';
 import { SeatsBadge } from '@/components/catalogue/SeatsBadge';
 import { EnrolmentCard } from '@/components/enrolments/EnrolmentCard';
+import { PayAtOffice } from '@/components/institute/PayAtOffice';
 import { ScrollBody } from '@/components/navigation/ScrollBody';
+import { Badge } from '@/components/ui/Badge';
 import { Notice } from '@/components/ui/Notice';
+import { Section } from '@/components/ui/Section';
 import type { BookSeatMutation } from '@/hooks/booking/useCheckout';
 import type { Quote } from '@/services/api/generated';
+import { CancellationPolicyCard } from './CancellationPolicyCard';
 import { CheckoutFooter } from './CheckoutFooter';
 import { FeeEstimateCard } from './FeeEstimateCard';
 import { PaymentOptions } from './PaymentOptions';
-import { Badge } from '@/components/ui/Badge';
-import { CancellationPolicyCard } from './CancellationPolicyCard';
 
 export function CheckoutEstimate({
   quote,
@@ -46,6 +48,11 @@ export function CheckoutEstimate({
         <FeeEstimateCard quote={quote} />
         <PaymentOptions quote={quote} />
         <CancellationPolicyCard policy={quote.cancellationPolicy} />
+        {quote.canPayOnline && (
+          <Section title="Paying in cash?">
+            <PayAtOffice />
+          </Section>
+        )}
       </ScrollBody>
       <CheckoutFooter quote={quote} booking={booking} />
     </>

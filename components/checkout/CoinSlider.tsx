@@ -22,7 +22,7 @@ export function CoinSlider({ value, maxCoins, coinBalance, onChange }: CoinSlide
     <View className="gap-1 border-b border-border pb-4">
       <View className="flex-row items-center gap-4">
         <View className="flex-1">
-          <Text variant="overline">Coins to redeem</Text>
+          <Text variant="overline">Coins</Text>
           <Text variant="rowTitle">
             {formatNumber(value)} of {formatNumber(maxCoins)}
           </Text>
@@ -36,6 +36,8 @@ export function CoinSlider({ value, maxCoins, coinBalance, onChange }: CoinSlide
       </View>
       <Slider
         accessibilityLabel="Coins to redeem"
+        // Only View translates the aria props, so the native slider needs its own.
+        accessibilityValue={{ text: formatCount(value, 'coin') }}
         aria-valuemin={0}
         aria-valuemax={maxCoins}
         aria-valuenow={value}

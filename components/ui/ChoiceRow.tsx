@@ -45,7 +45,8 @@ export function ChoiceRow({
           isSelected ? 'border-primary bg-primary' : 'border-borderStrong',
         )}
       >
-        {isSelected && <Glyph icon={Check} size={14} color="primaryText" />}
+        {isSelected && role === 'radio' && <View className="h-2 w-2 bg-primaryText" />}
+        {isSelected && role === 'checkbox' && <Glyph icon={Check} size={14} color="primaryText" />}
       </View>
       <View className="flex-1 gap-0.5">
         <Text variant={description ? 'rowTitle' : 'body'}>{label}</Text>

@@ -1,10 +1,12 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { twMerge } from 'tailwind-merge';
 import { Glyph } from './Glyph';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+
+const MAX_THREE_COLUMN_FONT_SCALE = 1.4;
 
 export interface Counter {
   icon: LucideIcon;
@@ -13,7 +15,14 @@ export interface Counter {
   onPress?: () => void;
 }
 
-/** Up to three counters share one row; four make a grid of two by two. */
+function getColumnCount(counterCount: number, fontScale: number): number {
+  if (counterCount === 3) {
+    return fontScale > MAX_THREE_COLUMN_FONT_SCALE ? 1 : 3;
+  }
+  return Math.min(counterCount, 2);
+}
+
+/** Up to three counters share one row while the text fits; four make a grid of two by two. */
 export function CounterStrip({
   counters,
   footer,
@@ -22,7 +31,7 @@ export function CounterStrip({
   footer?: string;
 }): ReactNode {
   const isCompact = counters.some((counter) => counter.value.length > 6);
-  const columnCount = counters.length === 4 ? 2 : counters.length;
+  const columnCount = getColumnCount(counters.length, useWindowDimensions().fontScale);
   return (
     <View className="border-2 border-border bg-surface">
       <View className="flex-row flex-wrap">
@@ -33,7 +42,9 @@ export function CounterStrip({
             isCompact={isCompact}
             className={twMerge(
               'items-center gap-1 border-border px-1 py-4',
-              columnCount === 2 ? 'w-1/2' : 'flex-1',
+              columnCount === 1 && 'w-full',
+              columnCount === 2 && 'w-1/2',
+              columnCount === 3 && 'flex-1',
               index % columnCount > 0 && 'border-l',
               index >= columnCount && 'border-t',
             )}
@@ -61,7 +72,12 @@ function CounterCell({ counter, isCompact, className }: CounterCellProps): React
   const content = (
     <>
       <Glyph icon={icon} color="emphasis" />
-      <Text variant={isCompact ? 'cardTitle' : 'headline'} className="leading-[32px]">
+      <Text
+        variant={isCompact ? 'cardTitle' : 'headline'}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        className="leading-[32px]"
+      >
         {value}
       </Text>
       <Text variant="badge" color="textSecondary" className="text-center">

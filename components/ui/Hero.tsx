@@ -16,8 +16,8 @@ const SHIP_PATH = [
 export function Hero({ overline, title }: { overline: string; title: string }): ReactNode {
   return (
     <View className="min-h-40 justify-end gap-1 overflow-hidden border-b-4 border-accent bg-brand px-5 py-6">
-      <View aria-hidden className="absolute -right-1 bottom-2 opacity-30">
-        <Svg width={198} height={117} viewBox="0 0 220 130">
+      <View aria-hidden className="absolute -right-1 bottom-2 opacity-20">
+        <Svg width={154} height={91} viewBox="0 0 220 130">
           <Path
             d={SHIP_PATH}
             fill="none"

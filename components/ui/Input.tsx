@@ -39,7 +39,7 @@ export function Input({
         style={{ color: usePalette().text }}
         textAlignVertical={props.multiline ? 'top' : 'center'}
         className={twMerge(
-          'min-h-[50px] min-w-0 flex-1 px-0 font-lexend400 text-[16px] outline-none placeholder:text-textSecondary',
+          'min-h-[50px] min-w-0 flex-1 px-0 font-lexend400 text-[16px] outline-none placeholder:text-textPlaceholder',
           props.multiline && 'min-h-28 py-3',
           className,
         )}

@@ -20,7 +20,7 @@ const VARIANT_CLASSES = {
   button: 'font-lexend700 text-[16px] leading-[24px] tracking-[0.8px] uppercase',
 };
 
-export type TextVariant = keyof typeof VARIANT_CLASSES;
+type TextVariant = keyof typeof VARIANT_CLASSES;
 
 const SECONDARY_VARIANTS: TextVariant[] = ['bodySmall', 'caption', 'overline'];
 const LARGE_VARIANTS: TextVariant[] = ['display', 'displaySmall', 'headline', 'title'];
