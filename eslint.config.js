@@ -13,6 +13,19 @@ const RESTRICTED_PACKAGES = [
   { name: 'react-native', importNames: ['Alert'], message: 'Use ConfirmDialog or showToast.' },
 ];
 
+// Node and Chromium have these, so no test would fail. `lib` in tsconfig.json excludes newer methods.
+const HERMES_MESSAGE =
+  'Hermes lacks this, or differs by platform. See utils/dates and utils/money.';
+
+const RESTRICTED_PROPERTIES = [
+  'toLocaleString',
+  'toLocaleDateString',
+  'toLocaleTimeString',
+  'toSorted',
+  'groupBy',
+  'fromAsync',
+].map((property) => ({ property, message: HERMES_MESSAGE }));
+
 const layerRules = LAYERS.slice(1).map((layer, index) => {
   const upwardImports = {
     regex: `^(@|\\.\\.)(/\\.\\.)*/(${LAYERS.slice(0, index + 1).join('|')})/(?!api/generated$)`,
@@ -21,6 +34,8 @@ const layerRules = LAYERS.slice(1).map((layer, index) => {
   return {
     files: [`${layer}/**/*.{ts,tsx}`],
     rules: {
+      'no-restricted-globals': ['error', { name: 'Intl', message: HERMES_MESSAGE }],
+      'no-restricted-properties': ['error', ...RESTRICTED_PROPERTIES],
       '@typescript-eslint/no-restricted-imports': [
         'error',
         { paths: RESTRICTED_PACKAGES, patterns: [upwardImports] },
@@ -46,7 +61,7 @@ module.exports = defineConfig([
   },
   {
     files: ['**/*.{ts,tsx}'],
-    ignores: ['__tests__/**', 'e2e/**'],
+    ignores: ['__tests__/**', 'e2e/**', 'bench/**'],
     rules: {
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
     },

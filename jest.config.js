@@ -12,14 +12,35 @@ const ESM_PACKAGE_PREFIXES = [
   'github-slugger',
 ];
 
+// Most of a cold run is Babel. These options halve its work, and skip the modules that no test uses.
+function createTransformer(platform) {
+  const presetOptions = {
+    jsxImportSource: 'nativewind',
+    lazyImports: true,
+    reanimated: false,
+    worklets: false,
+  };
+  return [
+    'babel-jest',
+    {
+      caller: { name: 'metro', bundler: 'jest', engine: 'hermes', platform },
+      configFile: false,
+      inputSourceMap: false,
+      presets: [['babel-preset-expo', presetOptions]],
+    },
+  ];
+}
+
 function createProject(platform) {
-  const { transform } = require(`jest-expo/${platform}/jest-preset`);
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/__tests__'],
     testMatch: ['**/*.test.ts?(x)'],
-    transform: { '\\.mjs$': transform['\\.[jt]sx?$'] },
+    transform: {
+      '\\.[jt]sx?$': createTransformer(platform),
+      '\\.mjs$': createTransformer(platform),
+    },
     transformIgnorePatterns: [
       `/node_modules/(?!${ESM_PACKAGE_PREFIXES.join('|')})`,
       '/node_modules/(react-native-reanimated/plugin|@react-native/babel-preset)/',
@@ -30,6 +51,9 @@ function createProject(platform) {
 
 module.exports = {
   projects: ['ios', 'android'].map(createProject),
+  // The default leaves one core idle, which is half of a small CI machine.
+  maxWorkers: '100%',
+  reporters: [['summary', { summaryThreshold: 0 }]],
   // With a cold cache, the routes are compiled inside the first test.
   testTimeout: 180_000,
 };

@@ -5,7 +5,7 @@ import { showToast } from '@/store/toastStore';
 import { useDevice } from '../useDevice';
 import { startSession } from './sessionLifecycle';
 
-export type SignInStep = 'contact' | 'code' | 'profile' | 'dob';
+type SignInStep = 'contact' | 'code' | 'profile' | 'dob';
 
 interface Credentials {
   contact: string;
