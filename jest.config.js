@@ -45,6 +45,7 @@ function createProject(platform) {
       `/node_modules/(?!${ESM_PACKAGE_PREFIXES.join('|')})`,
       '/node_modules/(react-native-reanimated/plugin|@react-native/babel-preset)/',
     ],
+    moduleNameMapper: { '^@expo/ui/jetpack-compose$': '<rootDir>/dev/testing/mocks/expo-ui.ts' },
     setupFilesAfterEnv: ['<rootDir>/dev/testing/setup.ts'],
   };
 }

@@ -43,6 +43,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureItemLayout: () => ({ x: 0, y: 0, width: 400, height: 100 }),
 }));
 
+// React captures a stack for every element, and jest-expo for every native module. Jest's limit is 100.
+Error.stackTraceLimit = 15;
+
 // Timers are fake, so this is simulated time: `findBy…` advances it while it waits.
 configure({ asyncUtilTimeout: 2000 });
 notifyManager.setNotifyFunction((notify) => act(notify));
