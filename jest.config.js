@@ -12,7 +12,7 @@ const ESM_PACKAGE_PREFIXES = [
   'github-slugger',
 ];
 
-// Most of a cold run is Babel. These options halve its work, and skip the modules that no test uses.
+// Unlike babel.config.js, this compiles no worklets and loads a package on its first use.
 function createTransformer(platform) {
   const presetOptions = {
     jsxImportSource: 'nativewind',
@@ -54,6 +54,8 @@ module.exports = {
   projects: ['ios', 'android'].map(createProject),
   // The default leaves one core idle, which is half of a small CI machine.
   maxWorkers: '100%',
+  // Each test file leaks about 30 MB, and a worker with a large heap is too slow to exit.
+  workerIdleMemoryLimit: '800MB',
   reporters: [['summary', { summaryThreshold: 0 }]],
   // With a cold cache, the routes are compiled inside the first test.
   testTimeout: 180_000,

@@ -50,7 +50,7 @@ export function AppProviders({
   return (
     <DeviceContext value={adapters}>
       <QueryClientProvider client={queryClient}>
-        <KeyboardProvider>{isReady && children}</KeyboardProvider>
+        <KeyboardProvider preload={false}>{isReady && children}</KeyboardProvider>
       </QueryClientProvider>
     </DeviceContext>
   );

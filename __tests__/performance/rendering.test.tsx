@@ -38,6 +38,16 @@ it('mounts under 20 of 5,000 rows when 9 are visible', async () => {
   expect(screen.getAllByText(/^Course \d+$/).length).toBeLessThan(20);
 });
 
+it('animates the entry of only the first ten rows', async () => {
+  await openCatalogue(5000);
+  await advanceTime(1000);
+
+  const animatedViews = screen.root.findAll(({ type, props }) => type === 'View' && props.entering);
+
+  expect(screen.getByText('Course 10')).toBeOnTheScreen();
+  expect(animatedViews).toHaveLength(10);
+});
+
 it('re-renders no row, chip or header for a keystroke that keeps the same rows', async () => {
   await openCatalogue(5);
 
