@@ -11,6 +11,9 @@ jest.mock('react-native-worklets', () => jest.requireActual('react-native-workle
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
+jest.mock('react-native-keyboard-controller', () =>
+  jest.requireActual('react-native-keyboard-controller/jest'),
+);
 jest.mock('expo-crypto', () => {
   const { hash, randomUUID } = jest.requireActual('node:crypto');
   return {
@@ -39,6 +42,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 400, height: 900 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 400, height: 100 }),
 }));
+
+// React captures a stack for every element, and jest-expo for every native module. Jest's limit is 100.
+Error.stackTraceLimit = 15;
 
 // Timers are fake, so this is simulated time: `findBy…` advances it while it waits.
 configure({ asyncUtilTimeout: 2000 });
