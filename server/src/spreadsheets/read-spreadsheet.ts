@@ -1,4 +1,5 @@
 import { BusinessRuleError } from '../errors.ts';
+import { formatStoredNumber, type NumberFormatter } from './number-cells.ts';
 import { readCandidateTables, type Table } from './read-tables.ts';
 
 export interface SpreadsheetColumn {
@@ -10,7 +11,7 @@ export interface SpreadsheetColumn {
 export interface SpreadsheetRow<Key extends string> {
   /** As the spreadsheet program shows it, starting at 1. */
   rowNumber: number;
-  /** Trimmed text. A date cell is YYYY-MM-DD. A column absent from the file is undefined. */
+  /** Trimmed text. A column absent from the file is undefined. */
   cells: Partial<Record<Key, string>>;
 }
 
@@ -21,11 +22,12 @@ export interface SpreadsheetRow<Key extends string> {
 export async function readSpreadsheet<Key extends string>(
   bytes: Buffer,
   columns: Record<Key, SpreadsheetColumn>,
+  formatNumber: NumberFormatter = formatStoredNumber,
 ): Promise<SpreadsheetRow<Key>[]> {
   const required = Object.values<SpreadsheetColumn>(columns).filter((column) => column.isRequired);
   let fewestMissing = required;
 
-  for (const table of await readCandidateTables(bytes)) {
+  for (const table of await readCandidateTables(bytes, formatNumber)) {
     for (const [rowIndex, row] of table.rows.entries()) {
       const missing = required.filter((column) => findColumnIndexes(row, column).length === 0);
       if (missing.length === 0) {

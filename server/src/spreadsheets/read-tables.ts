@@ -1,7 +1,8 @@
 import { parse as parseCsv } from 'csv-parse/sync';
 import { fileTypeFromBuffer } from 'file-type';
-import readExcelFile from 'read-excel-file/node';
 import { UnsupportedFileError } from '../errors.ts';
+import type { NumberFormatter } from './number-cells.ts';
+import { readWorkbook } from './read-workbook.ts';
 
 const CSV_DELIMITERS = [',', ';', '\t', '|'];
 
@@ -11,10 +12,14 @@ export interface Table {
 }
 
 /** One table for each sheet of an .xlsx file, or for each possible delimiter of a CSV file. */
-export async function readCandidateTables(bytes: Buffer): Promise<Table[]> {
+export async function readCandidateTables(
+  bytes: Buffer,
+  formatNumber: NumberFormatter,
+): Promise<Table[]> {
   const fileType = await fileTypeFromBuffer(bytes);
   if (fileType?.ext === 'xlsx' || fileType?.ext === 'zip') {
-    return readSheets(bytes);
+    const sheets = await readWorkbook(bytes, formatNumber);
+    return sheets.map((rows) => ({ rows: rows.map(normalizeRow), hasUnclosedQuote: false }));
   }
   const text = decodeText(bytes);
   return CSV_DELIMITERS.map((delimiter) => readDelimitedText(text, delimiter));
@@ -42,26 +47,9 @@ function readDelimitedText(text: string, delimiter: string): Table {
       hasUnclosedQuote = true;
     },
   });
-  return { rows: rows.map((row) => row.map(formatCell)), hasUnclosedQuote };
+  return { rows: rows.map(normalizeRow), hasUnclosedQuote };
 }
 
-async function readSheets(bytes: Buffer): Promise<Table[]> {
-  const sheets = await readExcelFile(bytes).catch(() => {
-    throw new UnsupportedFileError('This file is not a readable .xlsx workbook. Save it again.');
-  });
-  return sheets.map((sheet) => ({
-    rows: sheet.data.map((row) => row.map(formatCell)),
-    hasUnclosedQuote: false,
-  }));
-}
-
-function formatCell(cell: unknown): string {
-  if (!(cell instanceof Date)) {
-    return String(cell ?? '')
-      .normalize('NFC')
-      .trim();
-  }
-  // A spreadsheet stores a time of day as a date before 1900.
-  const isTimeOfDay = cell.getUTCFullYear() < 1900;
-  return isTimeOfDay ? cell.toISOString().slice(11, 16) : cell.toISOString().slice(0, 10);
+function normalizeRow(row: string[]): string[] {
+  return row.map((cell) => cell.normalize('NFC').trim());
 }

@@ -1,5 +1,6 @@
 import { fileTypeFromBuffer } from 'file-type';
 import { BusinessRuleError } from '../../../errors.ts';
+import { formatDisplayedNumber } from '../../../spreadsheets/number-cells.ts';
 import { decodeText, readCandidateTables } from '../../../spreadsheets/read-tables.ts';
 import { hasAikenOptions, readAikenQuestions } from './aiken.ts';
 import { readQuestionSheet } from './question-sheet.ts';
@@ -26,8 +27,8 @@ export async function importQuestions(bytes: Buffer): Promise<QuestionImport> {
 
 // `readSpreadsheet` reads the first matching sheet, which would drop the others unnoticed.
 async function assertOneQuestionSheet(bytes: Buffer): Promise<void> {
-  const questionSheets = (await readCandidateTables(bytes)).filter(({ rows }) =>
-    rows.flat().some((cell) => QUESTION_HEADING_PATTERN.test(cell)),
+  const questionSheets = (await readCandidateTables(bytes, formatDisplayedNumber)).filter(
+    ({ rows }) => rows.flat().some((cell) => QUESTION_HEADING_PATTERN.test(cell)),
   );
   if (questionSheets.length > 1) {
     throw new BusinessRuleError(

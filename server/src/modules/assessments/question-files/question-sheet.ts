@@ -1,4 +1,5 @@
 import type { FileResponse } from '../../../http/route.ts';
+import { formatDisplayedNumber } from '../../../spreadsheets/number-cells.ts';
 import { readSpreadsheet, type SpreadsheetColumn } from '../../../spreadsheets/read-spreadsheet.ts';
 import { writeSpreadsheet } from '../../../spreadsheets/write-spreadsheet.ts';
 import { MAX_QUESTION_COUNT, OPTION_LETTERS, type Question } from '../schemas.ts';
@@ -24,7 +25,7 @@ const COLUMNS: Record<string, SpreadsheetColumn> = {
 };
 
 export async function readQuestionSheet(bytes: Buffer): Promise<RawQuestion[]> {
-  const rows = await readSpreadsheet(bytes, COLUMNS);
+  const rows = await readSpreadsheet(bytes, COLUMNS, formatDisplayedNumber);
   // A number on only some of the questions is part of their text.
   const isNumbered = rows.every(
     ({ cells }) => !cells.text || QUESTION_NUMBER_PATTERN.test(cells.text),
