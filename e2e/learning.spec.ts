@@ -117,7 +117,7 @@ test('faculty import a CSV file, and regrade after correcting its key', async ({
   await pickDate(page, 'Closes date', await server.getDateAfter(2));
   await openImporter(page);
   const buffer = Buffer.from('Question;Option A;Option B;Answer\r\nPort light?;Red;Green;B\r\n');
-  await chooseFile(page, 'Choose file', { name: 'lights.csv', mimeType: 'text/csv', buffer });
+  await chooseFile(page, 'Choose a file', { name: 'lights.csv', mimeType: 'text/csv', buffer });
   await pressButton(page, 'Add 1 question');
   await pressButton(page, 'Schedule test');
   await getText(page, 'Test saved').waitFor();
@@ -144,7 +144,7 @@ test('a PDF that an admin uploads can be read again offline', async ({
   });
   const adminPage = await openApp('/admin/study-items', await server.createUser({ role: 'admin' }));
   await pressButton(adminPage, 'Add a PDF');
-  await chooseFile(adminPage, 'Choose PDF', {
+  await chooseFile(adminPage, 'PDF: Choose', {
     name: 'sample.pdf',
     mimeType: 'application/pdf',
     buffer: await receipt.body(),

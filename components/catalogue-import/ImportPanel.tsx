@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
-import Download from 'lucide-react-native/icons/download';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import type { ReactNode } from 'react';
+import { SpreadsheetButton } from '@/components/files/SpreadsheetButton';
 import { OnlineButton } from '@/components/form/OnlineButton';
 import { ScrollBody } from '@/components/navigation/ScrollBody';
 import { Button } from '@/components/ui/Button';
@@ -23,11 +23,13 @@ const INSTRUCTIONS: Record<CatalogueImportKind, string> = {
 };
 
 export function ImportPanel({ kind }: { kind: CatalogueImportKind }): ReactNode {
-  const { fileName, preview, isBusy, error, chooseFile, saveRows, shareTemplate } =
-    useCatalogueImport(kind, () => {
+  const { fileName, preview, isBusy, error, chooseFile, saveRows } = useCatalogueImport(
+    kind,
+    () => {
       showToast('Import saved');
       router.dismissTo(`/admin/${kind}`);
-    });
+    },
+  );
   const changeCount =
     preview?.errors.length === 0 ? preview.rows.filter((row) => row.action !== 'skip').length : 0;
   const chooseLabel = fileName ? 'Choose another file' : 'Choose a file';
@@ -45,12 +47,10 @@ export function ImportPanel({ kind }: { kind: CatalogueImportKind }): ReactNode 
             </Text>
             <Text color="textSecondary">{INSTRUCTIONS[kind]}</Text>
             <Text color="textSecondary">You see a preview before anything is saved.</Text>
-            <Button
+            <SpreadsheetButton
               label="Get the template"
-              icon={Download}
-              variant="secondary"
-              isCompact
-              onPress={shareTemplate}
+              path={`/admin/imports/${kind}/template`}
+              baseName={`${kind}-template`}
             />
           </Card>
         </ScrollBody>

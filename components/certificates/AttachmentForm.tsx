@@ -1,15 +1,11 @@
-import Paperclip from 'lucide-react-native/icons/paperclip';
 import type { ReactNode } from 'react';
-import { useController } from 'react-hook-form';
 import { z } from 'zod';
 import { UploadProgress } from '@/components/documents/UploadProgress';
-import { FieldFrame } from '@/components/form/FieldFrame';
 import { OnlineButton } from '@/components/form/OnlineButton';
-import { PickerButton } from '@/components/form/PickerButton';
+import { PdfField } from '@/components/form/PdfField';
 import { TextField } from '@/components/form/TextField';
 import { Text } from '@/components/ui/Text';
 import { useAttachCertificate } from '@/hooks/certificates/useCertificates';
-import { usePickFile } from '@/hooks/documents/usePickFile';
 import { useApiForm } from '@/hooks/useApiForm';
 import type { PickedFile } from '@/services/device/filePicker';
 import { showToast } from '@/store/toastStore';
@@ -36,8 +32,6 @@ export function AttachmentForm({ enrolmentId, onAttached }: AttachmentFormProps)
       onAttached();
     },
   });
-  const { field, fieldState } = useController({ control: form.control, name: 'file' });
-  const picker = usePickFile(field.onChange);
 
   return (
     <>
@@ -45,15 +39,7 @@ export function AttachmentForm({ enrolmentId, onAttached }: AttachmentFormProps)
         Use this for a certificate from DG Shipping. The student gets this PDF in place of any
         earlier one.
       </Text>
-      <FieldFrame label="PDF" error={fieldState.error?.message}>
-        <PickerButton
-          label="PDF"
-          icon={Paperclip}
-          valueText={field.value?.name}
-          hasError={fieldState.invalid}
-          onPress={() => picker.mutate('pdf')}
-        />
-      </FieldFrame>
+      <PdfField control={form.control} name="file" label="PDF" />
       <TextField
         control={form.control}
         name="certNo"
@@ -64,11 +50,7 @@ export function AttachmentForm({ enrolmentId, onAttached }: AttachmentFormProps)
       {upload.isUploading ? (
         <UploadProgress fraction={upload.progress} onCancel={upload.cancel} />
       ) : (
-        <OnlineButton
-          label="Attach and issue"
-          error={picker.error ?? form.submitError}
-          onPress={form.submit}
-        />
+        <OnlineButton label="Attach and issue" error={form.submitError} onPress={form.submit} />
       )}
     </>
   );

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { toCourseOptions } from '@/components/catalogue/courseOptions';
 import { ChecklistField } from '@/components/form/ChecklistField';
 import { SwitchField } from '@/components/form/ChoiceFields';
 import { FormBody } from '@/components/form/FormBody';
@@ -17,7 +18,6 @@ import type { CourseDetail } from '@/services/api/generated';
 import { showToast } from '@/store/toastStore';
 import { toOptions } from '@/utils/options';
 import { courseSchema, toCourseFields } from './courseSchema';
-import { toCourseOption } from './CourseSelectField';
 
 export function CourseForm({ course }: { course?: CourseDetail }): ReactNode {
   const save = useSaveCourse(course?.id);
@@ -35,7 +35,7 @@ export function CourseForm({ course }: { course?: CourseDetail }): ReactNode {
   const { control } = form;
 
   const courses = coursesQuery.data ?? [];
-  const courseOptions = courses.map(toCourseOption);
+  const courseOptions = toCourseOptions(courses);
   const documentLabels = new Set([
     ...(documentsQuery.data ?? []),
     ...(course?.requiredDocumentLabels ?? []),

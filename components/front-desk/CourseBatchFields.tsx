@@ -1,6 +1,7 @@
 import { useEffect, type ReactNode } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { BatchField } from '@/components/catalogue/BatchField';
+import { toCourseOptions } from '@/components/catalogue/courseOptions';
 import { SelectField } from '@/components/form/SelectField';
 import { QueryView } from '@/components/query/QueryView';
 import { useCourse, useCourses } from '@/hooks/catalogue/useCourses';
@@ -28,9 +29,7 @@ export function CourseBatchFields(): ReactNode {
             name="courseId"
             label="Course"
             emptyLabel="Choose a course"
-            options={courses
-              .map((course) => ({ value: course.id, label: `${course.code}: ${course.name}` }))
-              .sort((left, right) => left.label.localeCompare(right.label))}
+            options={toCourseOptions(courses)}
           />
         )}
       </QueryView>

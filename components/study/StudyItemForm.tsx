@@ -2,11 +2,10 @@ import type { ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { z } from 'zod';
-import { ChooseFileButton } from '@/components/files/ChooseFileButton';
 import { RadioField } from '@/components/form/ChoiceFields';
 import { DeleteRecordButton } from '@/components/form/DeleteRecordButton';
-import { FieldFrame } from '@/components/form/FieldFrame';
 import { FormBody } from '@/components/form/FormBody';
+import { PdfField } from '@/components/form/PdfField';
 import { SelectField } from '@/components/form/SelectField';
 import { TextField } from '@/components/form/TextField';
 import { goBack } from '@/components/navigation/goBack';
@@ -72,7 +71,6 @@ export function StudyItemForm({ item, allItems }: StudyItemFormProps): ReactNode
     },
   });
   const { control } = form;
-  const { field: fileField, fieldState: fileState } = useController({ control, name: 'file' });
   const currentSubject = useWatch({ control, name: 'subject' });
 
   return (
@@ -81,17 +79,12 @@ export function StudyItemForm({ item, allItems }: StudyItemFormProps): ReactNode
       submitLabel="Save item"
       summary={upload.isUploading && <ProgressBar label="Uploading" fraction={upload.progress} />}
     >
-      <FieldFrame
-        label="PDF"
-        hint={fileField.value?.name ?? 'Up to 10 MB'}
-        error={fileState.error?.message}
-      >
-        <ChooseFileButton
-          label={item || fileField.value ? 'Replace PDF' : 'Choose PDF'}
-          mimeTypes={['application/pdf']}
-          onChoose={fileField.onChange}
-        />
-      </FieldFrame>
+      <PdfField
+        control={control}
+        name="file"
+        label={item ? 'Replacement PDF (optional)' : 'PDF'}
+        hint="Up to 10 MB"
+      />
       <TextField control={control} name="title" label="Title" />
       <SuggestedField form={form} name="subject" label="Subject" items={allItems} />
       <SuggestedField

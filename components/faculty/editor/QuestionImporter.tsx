@@ -1,6 +1,6 @@
+import Upload from 'lucide-react-native/icons/upload';
 import { useState, type ReactNode } from 'react';
 import { z } from 'zod';
-import { ChooseFileButton } from '@/components/files/ChooseFileButton';
 import { SpreadsheetButton } from '@/components/files/SpreadsheetButton';
 import { OnlineButton } from '@/components/form/OnlineButton';
 import { TextField } from '@/components/form/TextField';
@@ -13,11 +13,10 @@ import { Text } from '@/components/ui/Text';
 import { useQuestionFileImport, useQuestionTextImport } from '@/hooks/faculty/useManagedTests';
 import { useApiForm } from '@/hooks/useApiForm';
 import { useIsOnline } from '@/hooks/useIsOnline';
+import { usePickFile } from '@/hooks/usePickFile';
 import type { Question, QuestionImport } from '@/services/api/generated';
 import { ImportPreview } from './ImportPreview';
 
-// Phones report CSV files under many media types, so the server judges a file by its content.
-const ANY_FILE_TYPE = ['*/*'];
 const EXAMPLE_TEXT = '1. Colour of the port light?\na) Red\nb) Green\nAns: a';
 
 // Not trimmed, so that the line numbers in errors match the pasted text.
@@ -37,6 +36,7 @@ export function QuestionImporter({
   const [preview, setPreview] = useState<QuestionImport>();
   const isOnline = useIsOnline();
   const fileImport = useQuestionFileImport((result) => setPreview(result));
+  const picker = usePickFile((file) => fileImport.start({ file }));
   const textImport = useQuestionTextImport();
   const form = useApiForm({
     schema,
@@ -65,16 +65,17 @@ export function QuestionImporter({
             An .xlsx or CSV file with the columns Question, Option A to Option F, and Answer, or a
             text file like the example below. Up to 1,000 questions and 2 MB.
           </Text>
-          <ErrorNotice error={fileImport.error} />
-          <ChooseFileButton
-            label="Choose file"
+          <ErrorNotice error={picker.error ?? fileImport.error} />
+          <Button
+            label="Choose a file"
+            icon={Upload}
             busyLabel="Reading"
             variant="primary"
             isCompact
-            mimeTypes={ANY_FILE_TYPE}
+
             isBusy={fileImport.isUploading}
             isDisabled={!isOnline}
-            onChoose={(file) => fileImport.start({ file })}
+            onPress={() => picker.mutate('anyFile')}
           />
           <SpreadsheetButton
             label="Get the template"

@@ -1,19 +1,20 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
+import { DeleteRecordButton } from '@/components/form/DeleteRecordButton';
 import { FlowScreen } from '@/components/navigation/FlowScreen';
 import { ScrollBody } from '@/components/navigation/ScrollBody';
-import { DeletePostButton } from '@/components/news/DeletePostButton';
 import { PostArticle } from '@/components/news/PostArticle';
 import { QueryView } from '@/components/query/QueryView';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { Footer } from '@/components/ui/Footer';
 import { POST_STATUS_LABELS } from '@/constants/newsLabels';
-import { usePost } from '@/hooks/news/usePosts';
+import { useDeletePost, usePost } from '@/hooks/news/usePosts';
 
 export default function ManagedPostScreen(): ReactNode {
   const { postId } = useLocalSearchParams<{ postId: string }>();
   const query = usePost(postId);
+  const deletion = useDeletePost(postId);
   return (
     <FlowScreen
       overline="Admin"
@@ -25,7 +26,11 @@ export default function ManagedPostScreen(): ReactNode {
           <>
             <ScrollBody onRefresh={query.refetch}>
               <PostArticle post={post} />
-              <DeletePostButton postId={postId} />
+              <DeleteRecordButton
+                recordName="post"
+                message="Students will no longer see it. This cannot be undone."
+                deletion={deletion}
+              />
             </ScrollBody>
             <Footer>
               <Button
