@@ -6,6 +6,7 @@ import {
   payAtGateway,
   pickDate,
   pressButton,
+  readOpenPdf,
 } from './support/actions';
 import { expect, test } from './support/fixtures';
 
@@ -25,6 +26,10 @@ test('a walk-in with no INDoS number pays cash, later signs in and finds the sea
   await officePage.getByRole('radio', { name: '24 seats left' }).click();
   await getLabel(officePage, 'Part payment (optional)').fill('4000');
   await pressButton(officePage, 'Confirm booking');
+  await pressButton(officePage, 'View receipt');
+  expect(await readOpenPdf(officePage)).toContain('Nilesh Koli');
+  await pressButton(officePage, 'Back');
+  await pressButton(officePage, 'Done');
   await getText(officePage, 'Part paid').waitFor();
 
   const page = await openApp('/profile');
@@ -46,14 +51,14 @@ test('a clerk records a balance, voids it as a mistake and sees the balance agai
   await getLabel(page, 'Search students').fill('merchant');
   await pressButton(page, /Yusuf Merchant/);
 
-  await pressButton(page, 'Record payment');
-  await page.getByRole('radio', { name: '₹7,000' }).click();
+  await pressButton(page, 'Collect ₹7,000');
   await pressButton(page, 'Issue receipt');
-  await page.getByRole('radio', { name: 'Payments' }).click();
+  await pressButton(page, 'Done');
+  await page.getByRole('tab', { name: 'Payments' }).click();
   await pressButton(page, /^Void RC/);
   await getLabel(page, 'Reason').fill('Wrong student');
   await pressButton(page, 'Void payment');
-  await page.getByRole('radio', { name: 'Enrolments' }).click();
+  await page.getByRole('tab', { name: 'Enrolments' }).click();
 
   await expect(getLabel(page, 'Balance: ₹7,000')).toBeVisible();
 });

@@ -9,3 +9,7 @@ export function getInitials(fullName: string): string {
   const initials = words.map((word) => word.charAt(0).toUpperCase());
   return initials.length > 1 ? `${initials[0]}${initials.at(-1)}` : initials.join('');
 }
+
+export function capitalizeWords(text: string): string {
+  return text.replace(/(^| )\S/g, (start) => start.toUpperCase());
+}

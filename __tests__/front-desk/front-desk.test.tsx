@@ -5,6 +5,7 @@ import { buildEnrolment, buildQuote, buildSucceededPayment } from '@/dev/testing
 import { buildCourseDetail, buildCourseSummary } from '@/dev/testing/fixtures/catalogue';
 import { buildStudent, buildStudentRecord } from '@/dev/testing/fixtures/frontDesk';
 import { buildPage } from '@/dev/testing/fixtures/page';
+import { buildIssuedCertificate } from '@/dev/testing/fixtures/records';
 import { buildAdmin } from '@/dev/testing/fixtures/users';
 import { renderApp } from '@/dev/testing/renderApp';
 
@@ -22,7 +23,7 @@ it('labels an unverified contact in search results', async () => {
 
   await typeText('Search students', '9123456789');
 
-  expect(await screen.findByText(/\+919123456789 \(unverified\)/)).toBeOnTheScreen();
+  expect(await screen.findByText(/\+91 91234 56789 \(unverified\)/)).toBeOnTheScreen();
 });
 
 it("opens a new walk-in's page after saving", async () => {
@@ -35,6 +36,60 @@ it("opens a new walk-in's page after saving", async () => {
   await pressButton('Save student');
 
   expect(await screen.findByRole('button', { name: 'Book a seat' })).toBeOnTheScreen();
+});
+
+it.each([
+  ['nilesh koli', 'Full name', 'Nilesh Koli'],
+  ['90000 00777', 'Mobile number', '90000 00777'],
+  ['koli@example.com', 'Email address (optional)', 'koli@example.com'],
+  ['18NM1234', 'Full name', ''],
+])('after a search for %s, starts a walk-in with %s "%s"', async (search, label, expectedValue) => {
+  backend.setResponse('searchStudents', buildPage([]));
+  await openAsAdmin('/admin/students');
+  await typeText('Search students', search);
+  await screen.findByText('No one matches');
+
+  await pressButton('Add a walk-in');
+
+  expect(await screen.findByLabelText(label)).toHaveDisplayValue(expectedValue);
+});
+
+it.each([
+  ['WhatsApp', 'https://wa.me/919123456789'],
+  ['Call', 'tel:+919123456789'],
+])("opens %s from the student's page", async (label, expectedUrl) => {
+  const device = await openAsAdmin('/admin/students/user-1', {
+    student: buildStudent({ mobile: '+919123456789' }),
+  });
+
+  await pressButton(label);
+
+  expect(device.sharing.openUrl).toHaveBeenCalledWith(expectedUrl);
+});
+
+it('opens the history of that student alone', async () => {
+  backend.setResponse('listAuditEvents', buildPage([]));
+  await openAsAdmin('/admin/students/user-1');
+
+  await pressButton('History');
+  await screen.findByText('No history yet');
+
+  expect(backend.getRequests('listAuditEvents')[0].query).toMatchObject({
+    subjectUserId: 'user-1',
+  });
+});
+
+it("marks a certificate collected from the student's page", async () => {
+  const certificate = buildIssuedCertificate();
+  backend.setResponse('changeCertificateStatus', certificate);
+  await openAsAdmin('/admin/students/user-1', { certificates: [certificate] });
+  await pressControl('tab', 'Certificates');
+  await pressButton(/Issued/);
+
+  await pressControl('radio', 'Collected');
+  await pressButton('Save status');
+
+  expect(backend.getRequests('changeCertificateStatus')[0].body).toEqual({ status: 'collected' });
 });
 
 describe('office booking', () => {
@@ -60,6 +115,14 @@ describe('office booking', () => {
     await pressButton('Confirm booking');
 
     expect(backend.getRequests('bookAtOffice')[0].body.payment).toEqual(expectedPayment);
+  });
+
+  it('shows the receipt number once it is paid', async () => {
+    backend.setResponse('getPayment', buildSucceededPayment({ receiptNo: 'RC/26-27/000123' }));
+
+    await pressButton('Confirm booking');
+
+    expect(await screen.findByText('RC/26-27/000123')).toBeOnTheScreen();
   });
 
   it('charges the fee that the server quotes for a concession', async () => {
@@ -101,13 +164,30 @@ it('records part of a balance paid by UPI', async () => {
   });
 });
 
+it('collects a balance from its enrolment and shares the receipt', async () => {
+  backend.setResponse('recordOfficePayment', buildSucceededPayment());
+  backend.setResponse('getPayment', buildSucceededPayment());
+  const device = await openAsAdmin('/admin/students/user-1', {
+    enrolments: [buildEnrolment({ balance: 700_000 })],
+  });
+
+  await pressButton('Collect ₹7,000');
+  await pressButton('Issue receipt');
+  await pressButton('Share or print');
+
+  expect(device.sharing.shareFile).toHaveBeenCalledWith(
+    'file:///payments/payment-1/receipt',
+    'application/pdf',
+  );
+});
+
 it('voids a cash payment with a reason', async () => {
   backend.setResponse('voidPayment');
   await openAsAdmin('/admin/students/user-1', {
     payments: [buildSucceededPayment({ method: 'cash' })],
   });
 
-  await pressControl('radio', 'Payments');
+  await pressControl('tab', 'Payments');
   await pressButton('Void RC/26-27/000123');
   await typeText('Reason', 'Wrong student');
   await pressButton('Void payment');

@@ -1,3 +1,4 @@
+import { formatContact } from '@/utils/contacts';
 import { formatDateRange, formatInstant } from '@/utils/dates';
 import { rupeesSchema } from '@/utils/fieldSchemas';
 import { formatRupees } from '@/utils/money';
@@ -21,6 +22,14 @@ it.each([
   ['1e3', undefined],
 ])('reads the typed amount %s as %s paise', (text, expected) => {
   expect(rupeesSchema.safeParse(text).data).toBe(expected);
+});
+
+it.each([
+  ['+919123456789', '+91 91234 56789'],
+  ['+6591234567', '+6591234567'],
+  ['9123456789@example.com', '9123456789@example.com'],
+])('formats the contact %s as %s', (contact, expected) => {
+  expect(formatContact(contact)).toBe(expected);
 });
 
 it('shows an instant in Indian time', () => {

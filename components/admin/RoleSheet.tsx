@@ -9,8 +9,9 @@ import { useCurrentUser } from '@/hooks/account/useCurrentUser';
 import { useSetRole } from '@/hooks/admin/useAdmin';
 import type { RoleHolder } from '@/services/api/generated';
 import { showToast } from '@/store/toastStore';
+import { formatContacts } from '@/utils/contacts';
 import { toOptions } from '@/utils/options';
-import { formatContacts, ROLE_DESCRIPTIONS, ROLE_LABELS } from './roleText';
+import { ROLE_DESCRIPTIONS, ROLE_LABELS } from './roleText';
 
 export function RoleSheet({ user, onClose }: { user: RoleHolder; onClose: () => void }): ReactNode {
   const [role, setRole] = useState(user.role);

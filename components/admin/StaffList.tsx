@@ -9,8 +9,9 @@ import { Text } from '@/components/ui/Text';
 import { useRoleHolders } from '@/hooks/admin/useAdmin';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import type { RoleHolder } from '@/services/api/generated';
+import { formatContacts } from '@/utils/contacts';
 import { RoleSheet } from './RoleSheet';
-import { formatContacts, ROLE_LABELS } from './roleText';
+import { ROLE_LABELS } from './roleText';
 
 export function StaffList(): ReactNode {
   const [searchText, setSearchText] = useState('');

@@ -1,4 +1,4 @@
-import type { Role, RoleHolder } from '@/services/api/generated';
+import type { Role } from '@/services/api/generated';
 
 export const ROLE_LABELS: Record<Role, string> = {
   student: 'Student',
@@ -11,7 +11,3 @@ export const ROLE_DESCRIPTIONS: Record<Role, string> = {
   faculty: 'Sets tests for the batches they teach.',
   admin: 'Runs the office: students, money and staff.',
 };
-
-export function formatContacts({ email, mobile }: RoleHolder): string {
-  return [email, mobile].filter(Boolean).join(' · ');
-}

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { FormProvider, useWatch } from 'react-hook-form';
 import { z } from 'zod';
@@ -64,7 +65,7 @@ export function OfficeBookingForm({ userId }: { userId: string }): ReactNode {
 
   async function submitBooking(values: z.output<typeof schema>): Promise<void> {
     const { amount = netFee, reference } = values;
-    await booking.mutateAsync({
+    const { latestPayment } = await booking.mutateAsync({
       userId,
       batchId,
       coinsUsed,
@@ -76,8 +77,12 @@ export function OfficeBookingForm({ userId }: { userId: string }): ReactNode {
           ? undefined
           : { method: values.method, amount, reference },
     });
-    showToast('Seat booked');
-    goBack();
+    if (latestPayment) {
+      router.replace(`/admin/receipts/${latestPayment.id}`);
+    } else {
+      showToast('Seat booked');
+      goBack();
+    }
   }
 
   return (

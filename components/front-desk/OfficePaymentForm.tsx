@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { FormProvider, useWatch } from 'react-hook-form';
 import { z } from 'zod';
@@ -7,6 +8,7 @@ import { ValueRow } from '@/components/ui/ValueRow';
 import { useRecordOfficePayment } from '@/hooks/front-desk/useOfficePayments';
 import type { Payable } from '@/hooks/front-desk/usePayables';
 import { useApiForm } from '@/hooks/useApiForm';
+import { AppError } from '@/services/errors';
 import { formatRupees } from '@/utils/money';
 import {
   DEFAULT_RECEIVED_PAYMENT,
@@ -14,25 +16,27 @@ import {
   receivedPaymentSchema,
   useReceivedAmount,
 } from './ReceivedPaymentFields';
-import { goBack } from '@/components/navigation/goBack';
-import { AppError } from '@/services/errors';
-import { showToast } from '@/store/toastStore';
 
 const schema = receivedPaymentSchema.extend({
   payableKey: z.string().min(1, 'Choose what this is for'),
 });
 
+interface OfficePaymentFormProps {
+  userId: string;
+  payables: Payable[];
+  /** The key of the payable that starts selected. */
+  initialKey?: string;
+}
+
 export function OfficePaymentForm({
   userId,
   payables,
-}: {
-  userId: string;
-  payables: Payable[];
-}): ReactNode {
+  initialKey = '',
+}: OfficePaymentFormProps): ReactNode {
   const recording = useRecordOfficePayment();
   const form = useApiForm({
     schema,
-    defaultValues: { ...DEFAULT_RECEIVED_PAYMENT, payableKey: '' },
+    defaultValues: { ...DEFAULT_RECEIVED_PAYMENT, payableKey: initialKey },
     onSubmit: submitPayment,
   });
   const payableKey = useWatch({ control: form.control, name: 'payableKey' });
@@ -55,13 +59,12 @@ export function OfficePaymentForm({
       reference,
       amount: canPayPart ? (amount ?? payable.amount) : payable.amount,
     };
-    const { receiptNo } = await recording.mutateAsync({
+    const { id: paymentId } = await recording.mutateAsync({
       userId,
       purchase: payable.purchase,
       payment,
     });
-    showToast(`Receipt ${receiptNo} issued`);
-    goBack();
+    router.replace(`/admin/receipts/${paymentId}`);
   }
 
   return (

@@ -53,7 +53,7 @@ function RosterSummary({ roster }: { roster: Roster }): ReactNode {
       <CounterStrip
         counters={[
           { icon: Users, value: `${entries.length}/${batch.capacity}`, label: 'Seats' },
-          { icon: TriangleAlert, value: String(flaggedCount), label: 'To chase' },
+          { icon: TriangleAlert, value: String(flaggedCount), label: 'Not ready' },
           { icon: Hourglass, value: String(waitlistCount), label: 'Waitlist' },
         ]}
       />

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { BatchSummaryRow } from '@/components/catalogue/BatchSummaryRow';
@@ -12,6 +13,7 @@ import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { ENROLMENT_STATUS_LABELS } from '@/constants/paymentLabels';
 import type { Payment, StudentRecord } from '@/services/api/generated';
+import { formatRupees } from '@/utils/money';
 import { VoidSheet } from './VoidSheet';
 
 export function StudentEnrolments({ record }: { record: StudentRecord }): ReactNode {
@@ -25,6 +27,16 @@ export function StudentEnrolments({ record }: { record: StudentRecord }): ReactN
         {enrolment.isBatchCancelled && <Badge label="Batch cancelled" tone="error" />}
       </BatchSummaryRow>
       <BalanceNotice enrolment={enrolment} />
+      {enrolment.balance > 0 && !enrolment.isBatchCancelled && (
+        <Button
+          label={`Collect ${formatRupees(enrolment.balance)}`}
+          variant="primary"
+          isCompact
+          onPress={() =>
+            router.push(`/admin/students/${enrolment.userId}/payment?enrolmentId=${enrolment.id}`)
+          }
+        />
+      )}
       <RefundNotices refunds={enrolment.refunds} />
       {enrolment.status !== 'held' && enrolment.status !== 'cancelled' && (
         <ChangeButtons enrolment={enrolment} isOffice />

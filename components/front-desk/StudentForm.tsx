@@ -14,23 +14,35 @@ import { useSaveStudent } from '@/hooks/front-desk/useStudents';
 import { useApiForm } from '@/hooks/useApiForm';
 import { useCapabilities } from '@/hooks/useInstitute';
 import type { Student } from '@/services/api/generated';
+import { formatContact } from '@/utils/contacts';
 import { createRequiredSchema, optionalTextSchema } from '@/utils/fieldSchemas';
+import { capitalizeWords } from '@/utils/text';
 
 const schema = personalDetailsSchema.extend({
   mobile: createRequiredSchema('Enter the mobile number'),
   email: optionalTextSchema,
 });
 
-export function StudentForm({ student }: { student?: Student }): ReactNode {
+const NAME_PATTERN = /^[^\d@]+$/;
+const MOBILE_PATTERN = /^\+?[\d -]{10,}$/;
+
+interface StudentFormProps {
+  /** Undefined for a new student. */
+  student?: Student;
+  /** A search that found nobody. It fills the field that it fits. */
+  search?: string;
+}
+
+export function StudentForm({ student, search = '' }: StudentFormProps): ReactNode {
   const { sms } = useCapabilities();
   const save = useSaveStudent(student?.id);
   const form = useApiForm({
     schema,
     defaultValues: {
-      fullName: student?.fullName ?? '',
+      fullName: student?.fullName ?? (NAME_PATTERN.test(search) ? capitalizeWords(search) : ''),
       dob: student?.dob ?? '',
-      mobile: student?.mobile ?? '',
-      email: student?.email ?? '',
+      mobile: formatContact(student?.mobile ?? (MOBILE_PATTERN.test(search) ? search : '')),
+      email: student?.email ?? (search.includes('@') ? search : ''),
       indosNo: student?.indosNo ?? '',
       cdcNo: student?.cdcNo ?? '',
     },
@@ -46,7 +58,12 @@ export function StudentForm({ student }: { student?: Student }): ReactNode {
   const { control } = form;
   return (
     <FormBody form={form} submitLabel="Save student">
-      <FullNameField control={control} name="fullName" />
+      <FullNameField
+        control={control}
+        name="fullName"
+        hint="As in the passport"
+        autoComplete="off"
+      />
       <DobField control={control} name="dob" />
       <TextField
         control={control}

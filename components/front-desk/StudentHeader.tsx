@@ -23,6 +23,7 @@ export function StudentHeader({ student }: { student: Student }): ReactNode {
         <Text variant="bodySmall" color="brandTextSecondary" selectable>
           {listIdentityLines(student).join('\n')}
         </Text>
+        {student.mobile !== null && <CallButtons mobile={student.mobile} />}
       </FeatureCard>
       {!student.isErased && (
         <View className="flex-row flex-wrap gap-2">
@@ -41,6 +42,30 @@ export function StudentHeader({ student }: { student: Student }): ReactNode {
           />
         </View>
       )}
+    </View>
+  );
+}
+
+function CallButtons({ mobile }: { mobile: string }): ReactNode {
+  const { openUrl } = useSharing();
+  const links = [
+    { label: 'WhatsApp', icon: MessageCircle, url: getWhatsAppUrl(mobile) },
+    { label: 'Call', icon: Phone, url: `tel:${mobile}` },
+  ];
+  return (
+    <View className="-my-2 flex-row flex-wrap gap-x-6">
+      {links.map(({ label, icon, url }) => (
+        <Touchable
+          key={label}
+          className="min-h-11 flex-row items-center gap-2"
+          onPress={() => void openUrl(url)}
+        >
+          <Glyph icon={icon} size={18} color="accent" />
+          <Text variant="label" color="accent">
+            {label}
+          </Text>
+        </Touchable>
+      ))}
     </View>
   );
 }

@@ -1,11 +1,7 @@
-import ScrollText from 'lucide-react-native/icons/scroll-text';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { AuditEventRow } from '@/components/admin/AuditEventRow';
 import { ScrollBody } from '@/components/navigation/ScrollBody';
-import { QueryList } from '@/components/query/QueryList';
-import { Chips } from '@/components/ui/Chips';
-import { useAuditEvents } from '@/hooks/admin/useAdmin';
+import { UnderlineTabs } from '@/components/ui/UnderlineTabs';
 import type { StudentRecord } from '@/services/api/generated';
 import { toOptions } from '@/utils/options';
 import { StudentEnrolments, StudentPayments } from './StudentBookings';
@@ -17,7 +13,6 @@ const SECTION_LABELS = {
   payments: 'Payments',
   documents: 'Documents',
   certificates: 'Certificates',
-  history: 'History',
 };
 
 interface StudentPageProps {
@@ -28,14 +23,11 @@ interface StudentPageProps {
 export function StudentPage({ record, onRefresh }: StudentPageProps): ReactNode {
   const [section, setSection] = useState<keyof typeof SECTION_LABELS>('enrolments');
   const header = (
-    <View className="gap-2">
+    <>
       <StudentHeader student={record.student} />
-      <Chips options={toOptions(SECTION_LABELS)} value={section} onChange={setSection} />
-    </View>
+      <UnderlineTabs options={toOptions(SECTION_LABELS)} value={section} onChange={setSection} />
+    </>
   );
-  if (section === 'history') {
-    return <StudentHistory userId={record.student.id} header={header} />;
-  }
   return (
     <ScrollBody header={header} onRefresh={onRefresh}>
       <View className="gap-2">
@@ -45,22 +37,5 @@ export function StudentPage({ record, onRefresh }: StudentPageProps): ReactNode 
         {section === 'certificates' && <StudentCertificates record={record} />}
       </View>
     </ScrollBody>
-  );
-}
-
-function StudentHistory({ userId, header }: { userId: string; header: ReactElement }): ReactNode {
-  return (
-    <QueryList
-      query={useAuditEvents({ subjectUserId: userId })}
-      header={header}
-      getKey={(event) => event.id}
-      getSectionTitle={() => 'History'}
-      renderItem={(event) => <AuditEventRow event={event} />}
-      empty={{
-        icon: ScrollText,
-        title: 'No history yet',
-        description: 'Payments and changes to this account appear here.',
-      }}
-    />
   );
 }

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { BatchSummaryRow } from '@/components/catalogue/BatchSummaryRow';
+import { CertificateSheet } from '@/components/certificates/CertificateSheet';
 import { Badge } from '@/components/ui/Badge';
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
@@ -33,16 +34,30 @@ export function StudentDocuments({ record }: { record: StudentRecord }): ReactNo
 }
 
 export function StudentCertificates({ record }: { record: StudentRecord }): ReactNode {
+  const [selectedId, setSelectedId] = useState<string>();
+  const selectedCertificate = record.certificates.find(
+    ({ enrolmentId }) => enrolmentId === selectedId,
+  );
   if (record.certificates.length === 0) {
     return <Text variant="bodySmall">No certificates yet.</Text>;
   }
-  return record.certificates.map((certificate) => (
-    <BatchSummaryRow
-      key={certificate.enrolmentId}
-      batch={certificate}
-      onPress={() => router.push(`/admin/certificates/${certificate.batchId}`)}
-    >
-      <Badge {...CERTIFICATE_STATUS_LABELS[certificate.status]} />
-    </BatchSummaryRow>
-  ));
+  return (
+    <>
+      {record.certificates.map((certificate) => (
+        <BatchSummaryRow
+          key={certificate.enrolmentId}
+          batch={certificate}
+          onPress={() => setSelectedId(certificate.enrolmentId)}
+        >
+          <Badge {...CERTIFICATE_STATUS_LABELS[certificate.status]} />
+        </BatchSummaryRow>
+      ))}
+      {selectedCertificate && (
+        <CertificateSheet
+          certificate={selectedCertificate}
+          onClose={() => setSelectedId(undefined)}
+        />
+      )}
+    </>
+  );
 }

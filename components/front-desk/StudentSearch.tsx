@@ -14,20 +14,23 @@ const PROMPT = {
   icon: UserSearch,
   description:
     'Search by name, or by a whole mobile number, email address, INDoS number or receipt number.',
-  action: { label: 'Add a walk-in', onPress: () => router.push('/admin/students/new') },
 };
 
 export function StudentSearch(): ReactNode {
   const [text, setText] = useState('');
   const search = useDebouncedValue(text.trim());
   const query = useStudentSearch(search);
+  const action = {
+    label: 'Add a walk-in',
+    onPress: () => router.push({ pathname: '/admin/students/new', params: { search } }),
+  };
   return (
     <>
       <View className="px-4 pt-4">
         <SearchInput label="Search students" value={text} onChange={setText} />
       </View>
       {search === '' ? (
-        <EmptyState {...PROMPT} title="Find a student" />
+        <EmptyState {...PROMPT} title="Find a student" action={action} />
       ) : (
         <QueryList
           query={query}
@@ -39,7 +42,7 @@ export function StudentSearch(): ReactNode {
               onPress={() => router.push(`/admin/students/${student.id}`)}
             />
           )}
-          empty={{ ...PROMPT, title: 'No one matches' }}
+          empty={{ ...PROMPT, title: 'No one matches', action }}
         />
       )}
     </>

@@ -1,4 +1,5 @@
 import type { ContactStatus, Student } from '@/services/api/generated';
+import { formatContact } from '@/utils/contacts';
 import { formatDate } from '@/utils/dates';
 
 const CONTACT_SUFFIXES: Record<ContactStatus, string> = {
@@ -10,7 +11,7 @@ const CONTACT_SUFFIXES: Record<ContactStatus, string> = {
 export function listIdentityLines(student: Student): string[] {
   const { mobile, email, dob, indosNo } = student;
   return [
-    mobile && mobile + CONTACT_SUFFIXES[student.mobileStatus],
+    mobile && formatContact(mobile) + CONTACT_SUFFIXES[student.mobileStatus],
     email && email + CONTACT_SUFFIXES[student.emailStatus],
     dob && `Born ${formatDate(dob)} · ${indosNo ? `INDoS ${indosNo}` : 'No INDoS number'}`,
   ].filter((line) => line !== null);

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { useInstitute } from '@/hooks/useInstitute';
 import { useSharing } from '@/hooks/useSharing';
+import { getWhatsAppUrl } from '@/utils/contacts';
 
 export function ContactButtons(): ReactNode {
   const { phone, whatsapp } = useInstitute().data ?? {};
@@ -21,7 +22,7 @@ export function ContactButtons(): ReactNode {
           variant="primary"
           isCompact
           className="flex-1"
-          onPress={() => void openUrl(`https://wa.me/${whatsapp.replace('+', '')}`)}
+          onPress={() => void openUrl(getWhatsAppUrl(whatsapp))}
         />
       ) : null}
       {phone ? (

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import type { RemoteFile } from '@/services/api/download';
 import type { Payment } from '@/services/api/generated';
 
 interface Purchase {
@@ -25,6 +26,16 @@ export function describePurchase(payment: Payment): Purchase {
   }
 }
 
-export function openReceipt({ id, receiptNo }: Pick<Payment, 'id' | 'receiptNo'>): void {
+type Receipt = Pick<Payment, 'id' | 'receiptNo'>;
+
+export function getReceiptFile({ id, receiptNo }: Receipt): RemoteFile {
+  return {
+    path: `/payments/${encodeURIComponent(id)}/receipt`,
+    fileName: `${receiptNo ?? 'Receipt'}.pdf`,
+    mimeType: 'application/pdf',
+  };
+}
+
+export function openReceipt({ id, receiptNo }: Receipt): void {
   router.push({ pathname: `/payments/${id}/receipt`, params: { receiptNo } });
 }

@@ -8,6 +8,7 @@ import { Notice } from '@/components/ui/Notice';
 import { Section } from '@/components/ui/Section';
 import type { StatusLabel } from '@/constants/theme';
 import type { DeletionRequest } from '@/services/api/generated';
+import { formatContacts } from '@/utils/contacts';
 import { formatInstantDate } from '@/utils/dates';
 import { formatCount } from '@/utils/text';
 
@@ -32,13 +33,13 @@ interface DeletionRequestCardProps {
 }
 
 export function DeletionRequestCard({ request, onErase }: DeletionRequestCardProps): ReactNode {
-  const { fullName, email, mobile, blockers } = request;
+  const { fullName, blockers } = request;
   return (
     <Card rule={blockers.length === 0 ? 'left' : undefined} className="p-4">
       <ListRow
         overline={`Asked ${formatInstantDate(request.requestedAt)}`}
         title={fullName}
-        caption={[email, mobile].filter(Boolean).join(' · ')}
+        caption={formatContacts(request)}
         className="border-0 p-0"
         onPress={() => router.push(`/admin/students/${request.userId}`)}
       >

@@ -9,6 +9,7 @@ import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
 import type { User } from '@/services/api/generated';
+import { formatContact } from '@/utils/contacts';
 
 interface ContactRowProps {
   icon: LucideIcon;
@@ -20,7 +21,11 @@ interface ContactRowProps {
 
 function ContactRow({ icon, contact, isVerified, ...rowProps }: ContactRowProps): ReactNode {
   return (
-    <ListRow {...rowProps} leading={<IconTile icon={icon} />} caption={contact ?? 'Not added'}>
+    <ListRow
+      {...rowProps}
+      leading={<IconTile icon={icon} />}
+      caption={contact ? formatContact(contact) : 'Not added'}
+    >
       {contact !== null && !isVerified && <Badge label="Not verified" tone="warning" />}
     </ListRow>
   );

@@ -11,6 +11,7 @@ import { useCurrentUser } from '@/hooks/account/useCurrentUser';
 import { useLinkContact, useRequestCode } from '@/hooks/account/useProfile';
 import { useApiForm } from '@/hooks/useApiForm';
 import { showToast } from '@/store/toastStore';
+import { formatContact } from '@/utils/contacts';
 
 // The server tells the kinds apart by the @, so the wrong kind would replace the other contact.
 const CONTACT_KINDS = {
@@ -104,7 +105,7 @@ export function ContactChange({ kind }: { kind: ContactKind }): ReactNode {
           {(user) => (
             <ContactForm
               kind={kind}
-              initialContact={contact || (user[kind] ?? '')}
+              initialContact={contact || formatContact(user[kind] ?? '')}
               onSubmit={sendCode}
             />
           )}

@@ -20,16 +20,16 @@ type PersonalFieldProps<Fields extends FieldValues, Values> = Pick<
 >;
 
 export function FullNameField<Fields extends FieldValues, Values>(
-  props: PersonalFieldProps<Fields, Values>,
+  props: PersonalFieldProps<Fields, Values> & { hint?: string; autoComplete?: 'off' },
 ): ReactNode {
   return (
     <TextField
-      {...props}
       label="Full name"
       hint="As in your passport"
       autoComplete="name"
       autoCapitalize="words"
       autoCorrect={false}
+      {...props}
     />
   );
 }
@@ -55,7 +55,7 @@ export function IndosNoField<Fields extends FieldValues, Values>(
     <TextField
       {...props}
       label="INDoS number (optional)"
-      hint="For example, 18NM1234"
+      hint="Like 18NM1234. It can be added later."
       autoCapitalize="characters"
       autoCorrect={false}
     />

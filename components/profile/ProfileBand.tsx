@@ -7,6 +7,7 @@ import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import type { User } from '@/services/api/generated';
+import { formatContact } from '@/utils/contacts';
 import { formatDate } from '@/utils/dates';
 import { getInitials } from '@/utils/text';
 
@@ -32,7 +33,9 @@ export function ProfileBand({ user }: { user: User }): ReactNode {
         <View className="gap-1">
           <Text variant="headline">{user.fullName}</Text>
           <Text variant="bodySmall">
-            {user.indosNo ? `INDoS ${user.indosNo}` : (user.email ?? user.mobile)}
+            {user.indosNo
+              ? `INDoS ${user.indosNo}`
+              : formatContact(user.email ?? user.mobile ?? '')}
           </Text>
           {user.isMember && user.memberUntil !== null && (
             <Badge label={`Member until ${formatDate(user.memberUntil)}`} tone="info" />

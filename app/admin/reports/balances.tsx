@@ -8,6 +8,7 @@ import { Badge } from '@/components/ui/Badge';
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
 import { useBalances } from '@/hooks/reports/useReports';
+import { formatContact } from '@/utils/contacts';
 import { formatDate } from '@/utils/dates';
 import { formatRupees } from '@/utils/money';
 
@@ -31,7 +32,7 @@ export default function BalancesReportScreen(): ReactNode {
         renderItem={(line) => (
           <ListRow
             title={line.studentName}
-            caption={line.mobile ?? undefined}
+            caption={formatContact(line.mobile ?? '')}
             trailing={<Text variant="rowTitle">{formatRupees(line.balance)}</Text>}
             className="py-3"
             onPress={() => router.push(`/admin/students/${line.userId}`)}

@@ -1,20 +1,18 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { PdfScreen } from '@/components/files/PdfScreen';
+import { getReceiptFile } from '@/components/payments/purchases';
 
 export default function ReceiptScreen(): ReactNode {
-  const { paymentId, receiptNo = 'Receipt' } = useLocalSearchParams<{
+  const { paymentId, receiptNo = null } = useLocalSearchParams<{
     paymentId: string;
     receiptNo?: string;
   }>();
   return (
     <PdfScreen
       overline="Receipt"
-      title={receiptNo}
-      file={{
-        path: `/payments/${encodeURIComponent(paymentId)}/receipt`,
-        fileName: `${receiptNo}.pdf`,
-      }}
+      title={receiptNo ?? 'Payment'}
+      file={getReceiptFile({ id: paymentId, receiptNo })}
     />
   );
 }

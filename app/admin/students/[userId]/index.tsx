@@ -1,5 +1,6 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
+import RotateCcwClock from 'lucide-react-native/icons/rotate-ccw-clock';
 import type { ReactNode } from 'react';
 import { StudentPage } from '@/components/front-desk/StudentPage';
 import { FlowScreen } from '@/components/navigation/FlowScreen';
@@ -15,11 +16,18 @@ export default function StudentScreen(): ReactNode {
       overline="Front desk"
       title="Student"
       action={
-        <IconButton
-          icon={Pencil}
-          label="Edit details"
-          onPress={() => router.push(`/admin/students/${userId}/edit`)}
-        />
+        <>
+          <IconButton
+            icon={RotateCcwClock}
+            label="History"
+            onPress={() => router.push(`/admin/students/${userId}/history`)}
+          />
+          <IconButton
+            icon={Pencil}
+            label="Edit details"
+            onPress={() => router.push(`/admin/students/${userId}/edit`)}
+          />
+        </>
       }
     >
       <QueryView query={query}>

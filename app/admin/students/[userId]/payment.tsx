@@ -9,7 +9,7 @@ import { usePayables } from '@/hooks/front-desk/usePayables';
 import { useStudentRecord } from '@/hooks/front-desk/useStudents';
 
 export default function OfficePaymentScreen(): ReactNode {
-  const { userId } = useLocalSearchParams<{ userId: string }>();
+  const { userId, enrolmentId } = useLocalSearchParams<{ userId: string; enrolmentId?: string }>();
   const query = useStudentRecord(userId);
   const payables = usePayables(query.data?.enrolments ?? []);
   return (
@@ -17,7 +17,7 @@ export default function OfficePaymentScreen(): ReactNode {
       <FreshQueryView query={query}>
         {() =>
           payables.length > 0 ? (
-            <OfficePaymentForm userId={userId} payables={payables} />
+            <OfficePaymentForm userId={userId} payables={payables} initialKey={enrolmentId} />
           ) : (
             <EmptyState
               icon={Wallet}
