@@ -1,7 +1,6 @@
-import { STUDY_KIND_LABELS } from '@/constants/learningLabels';
+import { STUDY_KIND_LABELS } from '@/constants/studyLabels';
 import type { StudyItem } from '@/services/api/generated';
-
-const BYTES_PER_KILOBYTE = 1024;
+import { formatFileSize } from './files';
 
 /** Keeps the items whose title, topic or subject has every word of `searchText`. */
 export function searchStudyItems(items: StudyItem[], searchText: string): StudyItem[] {
@@ -14,11 +13,6 @@ export function searchStudyItems(items: StudyItem[], searchText: string): StudyI
 
 export function listDistinctValues(items: StudyItem[], field: 'subject' | 'topic'): string[] {
   return [...new Set(items.map((item) => item[field]))];
-}
-
-function formatFileSize(byteCount: number): string {
-  const kilobytes = Math.ceil(byteCount / BYTES_PER_KILOBYTE);
-  return kilobytes < 1000 ? `${kilobytes} KB` : `${(kilobytes / BYTES_PER_KILOBYTE).toFixed(1)} MB`;
 }
 
 export function describeFile(item: StudyItem): string {

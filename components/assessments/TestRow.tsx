@@ -4,7 +4,7 @@ import { Badge } from '@/components/ui/Badge';
 import { DateTile } from '@/components/ui/DateTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
-import { STUDENT_TEST_LABELS } from '@/constants/learningLabels';
+import { STUDENT_TEST_LABELS } from '@/constants/assessmentLabels';
 import { useActiveAttempt } from '@/hooks/assessments/useLocalAttempts';
 import type { StudentTest, StudentTestState } from '@/services/api/generated';
 import { splitInstant } from '@/utils/dates';

@@ -27,13 +27,13 @@ export function AudienceFields({ control }: FieldsProps): ReactNode {
       />
       {audience !== 'all' && <CourseSelectField control={control} name="courseId" label="Course" />}
       {audience === 'batch' && courseId !== '' && (
-        <BatchField control={control} courseId={courseId} />
+        <AudienceBatchField control={control} courseId={courseId} />
       )}
     </>
   );
 }
 
-function BatchField({ control, courseId }: FieldsProps & { courseId: string }): ReactNode {
+function AudienceBatchField({ control, courseId }: FieldsProps & { courseId: string }): ReactNode {
   const query = useManagedBatches({ courseId, limit: 200 });
   return (
     <QueryView query={query}>

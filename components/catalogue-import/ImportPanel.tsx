@@ -13,7 +13,7 @@ import { useCatalogueImport } from '@/hooks/admin/useCatalogueImport';
 import type { CatalogueImportKind } from '@/services/api/generated';
 import { showToast } from '@/store/toastStore';
 import { formatCount } from '@/utils/text';
-import { ImportPreview } from './ImportPreview';
+import { CatalogueImportPreview } from './CatalogueImportPreview';
 
 const INSTRUCTIONS: Record<CatalogueImportKind, string> = {
   courses:
@@ -37,7 +37,7 @@ export function ImportPanel({ kind }: { kind: CatalogueImportKind }): ReactNode 
   return (
     <>
       {preview && fileName ? (
-        <ImportPreview fileName={fileName} preview={preview} />
+        <CatalogueImportPreview fileName={fileName} preview={preview} />
       ) : (
         <ScrollBody>
           <Card rule="top">

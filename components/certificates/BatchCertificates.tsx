@@ -7,7 +7,7 @@ import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { Footer } from '@/components/ui/Footer';
 import { ListRow } from '@/components/ui/ListRow';
-import { CERTIFICATE_STATUS_LABELS } from '@/constants/recordLabels';
+import { CERTIFICATE_STATUS_LABELS } from '@/constants/certificateLabels';
 import { useBatchCertificates } from '@/hooks/certificates/useCertificates';
 import { formatDate } from '@/utils/dates';
 import { formatRupees } from '@/utils/money';

@@ -7,14 +7,17 @@ import { QueryList } from '@/components/query/QueryList';
 import { Badge } from '@/components/ui/Badge';
 import { SearchInput } from '@/components/ui/SearchInput';
 import { UnderlineTabs } from '@/components/ui/UnderlineTabs';
-import { useCertificateBatches, type BatchPeriod } from '@/hooks/certificates/useCertificates';
+import {
+  useCertificateBatches,
+  type CertificatePeriod,
+} from '@/hooks/certificates/useCertificates';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { toOptions } from '@/utils/options';
 
 const PERIOD_OPTIONS = toOptions({ started: 'Running and past', upcoming: 'Upcoming' });
 
 export function CertificateBatchList(): ReactNode {
-  const [period, setPeriod] = useState<BatchPeriod>('started');
+  const [period, setPeriod] = useState<CertificatePeriod>('started');
   const [searchText, setSearchText] = useState('');
   const query = useCertificateBatches(period, useDebouncedValue(searchText));
   return (

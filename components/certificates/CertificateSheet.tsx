@@ -5,7 +5,7 @@ import { OnlineButton } from '@/components/form/OnlineButton';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
-import { CERTIFICATE_STATUSES } from '@/constants/recordLabels';
+import { CERTIFICATE_STATUSES } from '@/constants/certificateLabels';
 import { useChangeCertificateStatus } from '@/hooks/certificates/useCertificates';
 import type { Certificate } from '@/services/api/generated';
 import { showToast } from '@/store/toastStore';

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { Timeline, type TimelineStep } from '@/components/ui/Timeline';
-import { CERTIFICATE_STATUS_LABELS, CERTIFICATE_STATUSES } from '@/constants/recordLabels';
+import { CERTIFICATE_STATUS_LABELS, CERTIFICATE_STATUSES } from '@/constants/certificateLabels';
 import type { Certificate, CertificateStatus } from '@/services/api/generated';
 import { formatDate, formatInstantDate } from '@/utils/dates';
 import { formatRupees } from '@/utils/money';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { FieldFrame } from '@/components/form/FieldFrame';
 import { ChoiceRow } from '@/components/ui/ChoiceRow';
-import { CERTIFICATE_STATUS_LABELS } from '@/constants/recordLabels';
+import { CERTIFICATE_STATUS_LABELS } from '@/constants/certificateLabels';
 import type { CertificateStatus } from '@/services/api/generated';
 
 interface StatusChoicesProps {

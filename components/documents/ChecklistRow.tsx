@@ -11,7 +11,7 @@ import { Badge } from '@/components/ui/Badge';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { ErrorNotice } from '@/components/ui/Notice';
-import { DOCUMENT_STATUS_LABELS } from '@/constants/recordLabels';
+import { DOCUMENT_STATUS_LABELS } from '@/constants/documentLabels';
 import type { ChecklistItem, ChecklistStatus } from '@/services/api/generated';
 
 const STATUS_ICONS: Record<ChecklistStatus, LucideIcon> = {

@@ -11,12 +11,12 @@ import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { ErrorNotice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
-import { DOCUMENT_STATUS_LABELS } from '@/constants/recordLabels';
+import { DOCUMENT_STATUS_LABELS } from '@/constants/documentLabels';
 import { useDeleteDocument } from '@/hooks/documents/useDocuments';
 import type { UploadedDocument } from '@/services/api/generated';
 import { showToast } from '@/store/toastStore';
 import { formatDate, formatInstantDate } from '@/utils/dates';
-import { formatFileSize, isPdf } from '@/utils/documentFiles';
+import { formatFileSize, isPdf } from '@/utils/files';
 
 export function DocumentFileRow({ document }: { document: UploadedDocument }): ReactNode {
   const { id: documentId, label, mediaType } = document;

@@ -6,7 +6,7 @@ import { ScrollBody } from '@/components/navigation/ScrollBody';
 import { QueryFallback } from '@/components/query/QueryView';
 import { useTemporaryFile } from '@/hooks/documents/useTemporaryFile';
 import { useIsAppActive } from '@/hooks/useIsAppActive';
-import { isPdf } from '@/utils/documentFiles';
+import { isPdf } from '@/utils/files';
 import { ZoomableImage } from './ZoomableImage';
 
 interface DocumentViewerProps {

@@ -1,11 +1,10 @@
 import Presentation from 'lucide-react-native/icons/presentation';
 import type { ReactNode } from 'react';
+import { BatchSummaryRow } from '@/components/catalogue/BatchSummaryRow';
 import { QueryList } from '@/components/query/QueryList';
-import { DateTile } from '@/components/ui/DateTile';
-import { ListRow } from '@/components/ui/ListRow';
+import { Badge } from '@/components/ui/Badge';
 import { useFacultyBatches, type BatchPeriod } from '@/hooks/faculty/useFacultyBatches';
 import type { FacultyBatch } from '@/services/api/generated';
-import { formatDateRange } from '@/utils/dates';
 import { formatCount } from '@/utils/text';
 
 interface FacultyBatchListProps {
@@ -19,13 +18,9 @@ export function FacultyBatchList({ period, onSelect }: FacultyBatchListProps): R
       query={useFacultyBatches(period)}
       getKey={(batch) => batch.id}
       renderItem={(batch) => (
-        <ListRow
-          leading={<DateTile date={batch.startDate} />}
-          overline={`${batch.courseCode} · ${formatCount(batch.seatsTaken, 'student')}`}
-          title={batch.courseName}
-          caption={formatDateRange(batch.startDate, batch.endDate)}
-          onPress={() => onSelect(batch)}
-        />
+        <BatchSummaryRow batch={batch} onPress={() => onSelect(batch)}>
+          <Badge label={formatCount(batch.seatsTaken, 'student')} />
+        </BatchSummaryRow>
       )}
       empty={{
         icon: Presentation,

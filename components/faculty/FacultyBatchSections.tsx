@@ -11,7 +11,7 @@ import { DateTile } from '@/components/ui/DateTile';
 import { Footer } from '@/components/ui/Footer';
 import { ListRow } from '@/components/ui/ListRow';
 import { UnderlineTabs } from '@/components/ui/UnderlineTabs';
-import { MANAGED_TEST_LABELS } from '@/constants/learningLabels';
+import { MANAGED_TEST_LABELS } from '@/constants/assessmentLabels';
 import type { FacultyBatchDetail, ManagedTestSummary } from '@/services/api/generated';
 import { splitInstant } from '@/utils/dates';
 import { toOptions } from '@/utils/options';

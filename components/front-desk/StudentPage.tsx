@@ -4,9 +4,11 @@ import { ScrollBody } from '@/components/navigation/ScrollBody';
 import { UnderlineTabs } from '@/components/ui/UnderlineTabs';
 import type { StudentRecord } from '@/services/api/generated';
 import { toOptions } from '@/utils/options';
-import { StudentEnrolments, StudentPayments } from './StudentBookings';
+import { StudentCertificates } from './StudentCertificates';
+import { StudentDocuments } from './StudentDocuments';
+import { StudentEnrolments } from './StudentEnrolments';
 import { StudentHeader } from './StudentHeader';
-import { StudentCertificates, StudentDocuments } from './StudentPapers';
+import { StudentPayments } from './StudentPayments';
 
 const SECTION_LABELS = {
   enrolments: 'Enrolments',

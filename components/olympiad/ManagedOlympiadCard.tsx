@@ -6,7 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { ValueRow } from '@/components/ui/ValueRow';
-import { OLYMPIAD_PHASE_LABELS } from '@/constants/learningLabels';
+import { OLYMPIAD_PHASE_LABELS } from '@/constants/assessmentLabels';
 import type { ManagedOlympiad } from '@/services/api/generated';
 import { formatInstantDate } from '@/utils/dates';
 import { formatNumber, formatRupees } from '@/utils/money';

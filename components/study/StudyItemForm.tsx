@@ -2,17 +2,16 @@ import type { ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { z } from 'zod';
+import { CourseSelectField } from '@/components/course-editor/CourseSelectField';
 import { RadioField } from '@/components/form/ChoiceFields';
 import { DeleteRecordButton } from '@/components/form/DeleteRecordButton';
 import { FormBody } from '@/components/form/FormBody';
 import { PdfField } from '@/components/form/PdfField';
-import { SelectField } from '@/components/form/SelectField';
 import { TextField } from '@/components/form/TextField';
 import { goBack } from '@/components/navigation/goBack';
 import { Chips } from '@/components/ui/Chips';
 import { ProgressBar } from '@/components/ui/ProgressBar';
-import { STUDY_KIND_LABELS } from '@/constants/learningLabels';
-import { useCourses } from '@/hooks/catalogue/useCourses';
+import { STUDY_KIND_LABELS } from '@/constants/studyLabels';
 import {
   useDeleteStudyItem,
   useStudyUpload,
@@ -23,7 +22,7 @@ import type { StudyItem } from '@/services/api/generated';
 import type { PickedFile } from '@/services/device/filePicker';
 import { showToast } from '@/store/toastStore';
 import { createRequiredSchema, optionalTextSchema } from '@/utils/fieldSchemas';
-import { toOptions, type Option } from '@/utils/options';
+import { toOptions } from '@/utils/options';
 import { listDistinctValues } from '@/utils/studyItems';
 
 const schema = z.object({
@@ -99,28 +98,16 @@ export function StudyItemForm({ item, allItems }: StudyItemFormProps): ReactNode
         label="Kind"
         options={toOptions(STUDY_KIND_LABELS)}
       />
-      <SelectField
+      <CourseSelectField
         control={control}
         name="enrolledOnlyCourseId"
         label="Who can read it"
         emptyLabel="Every student"
         hint="Choose a course to lock the item for students who are not enrolled in it."
-        options={useCourseOptions(item)}
       />
       {item && <DeleteItemButton itemId={item.id} />}
     </FormBody>
   );
-}
-
-function useCourseOptions(item: StudyItem | undefined): Option[] {
-  const names = Object.fromEntries(
-    useCourses().data?.map((course) => [course.id, course.name]) ?? [],
-  );
-  // The item's own course is missing from the catalogue once it is inactive.
-  if (item?.enrolledOnlyCourseId && item.enrolledOnlyCourseName) {
-    names[item.enrolledOnlyCourseId] = item.enrolledOnlyCourseName;
-  }
-  return toOptions<string>(names);
 }
 
 interface SuggestedFieldProps {

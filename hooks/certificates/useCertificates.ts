@@ -18,7 +18,7 @@ import { MAX_DOCUMENT_MEGABYTES } from '../documents/useDocuments';
 import { usePagedQuery, useScreenQuery, type PagedQuery } from '../useScreenQuery';
 import { useUpload, type Upload } from '../useUpload';
 
-export type BatchPeriod = 'started' | 'upcoming';
+export type CertificatePeriod = 'started' | 'upcoming';
 
 interface Attachment {
   file: PickedFile;
@@ -30,7 +30,7 @@ export function useCertificates(): UseQueryResult<Certificate[]> {
 }
 
 export function useCertificateBatches(
-  period: BatchPeriod,
+  period: CertificatePeriod,
   search: string,
 ): PagedQuery<CertificateBatch> {
   return usePagedQuery(listCertificateBatchesInfiniteOptions({ query: { period, search } }));

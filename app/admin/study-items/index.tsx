@@ -1,18 +1,19 @@
 import { router } from 'expo-router';
-import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
-import { FlowScreen } from '@/components/navigation/FlowScreen';
+import { AdminListScreen } from '@/components/admin/AdminListScreen';
 import { StudySearch } from '@/components/study/StudySearch';
 import { Badge } from '@/components/ui/Badge';
-import { Button } from '@/components/ui/Button';
-import { Footer } from '@/components/ui/Footer';
 import { ListRow } from '@/components/ui/ListRow';
 import { useStudyItems } from '@/hooks/study/useStudyItems';
 import { describeFile } from '@/utils/studyItems';
 
 export default function StudyItemsScreen(): ReactNode {
   return (
-    <FlowScreen overline="Admin" title="Study material">
+    <AdminListScreen
+      title="Study material"
+      createLabel="Add a PDF"
+      createHref="/admin/study-items/edit"
+    >
       <StudySearch
         query={useStudyItems()}
         renderItem={(item) => (
@@ -25,13 +26,6 @@ export default function StudyItemsScreen(): ReactNode {
           </ListRow>
         )}
       />
-      <Footer>
-        <Button
-          label="Add a PDF"
-          icon={Plus}
-          onPress={() => router.push('/admin/study-items/edit')}
-        />
-      </Footer>
-    </FlowScreen>
+    </AdminListScreen>
   );
 }

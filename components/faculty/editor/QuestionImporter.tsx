@@ -15,7 +15,7 @@ import { useApiForm } from '@/hooks/useApiForm';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { usePickFile } from '@/hooks/usePickFile';
 import type { Question, QuestionImport } from '@/services/api/generated';
-import { ImportPreview } from './ImportPreview';
+import { QuestionImportPreview } from './QuestionImportPreview';
 
 const EXAMPLE_TEXT = '1. Colour of the port light?\na) Red\nb) Green\nAns: a';
 
@@ -46,7 +46,7 @@ export function QuestionImporter({
 
   if (preview) {
     return (
-      <ImportPreview
+      <QuestionImportPreview
         preview={preview}
         existingCount={existingCount}
         onBack={() => setPreview(undefined)}

@@ -4,7 +4,7 @@ import { PassBadge } from '@/components/assessments/PassBadge';
 import { Badge } from '@/components/ui/Badge';
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
-import { RESULT_STATUS_LABELS } from '@/constants/learningLabels';
+import { RESULT_STATUS_LABELS } from '@/constants/assessmentLabels';
 import type { ResultRow } from '@/services/api/generated';
 
 export function CandidateRow({ row }: { row: ResultRow }): ReactNode {

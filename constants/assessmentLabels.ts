@@ -3,14 +3,8 @@ import type {
   OlympiadPhase,
   ResultStatus,
   StudentTestState,
-  StudyItemKind,
 } from '@/services/api/generated';
 import type { StatusLabel } from './theme';
-
-export const STUDY_KIND_LABELS: Record<StudyItemKind, string> = {
-  note: 'Notes',
-  paper: 'Question paper',
-};
 
 export const STUDENT_TEST_LABELS: Record<StudentTestState, StatusLabel> = {
   upcoming: { label: 'Upcoming', tone: 'neutral' },

@@ -1,20 +1,16 @@
 import { router } from 'expo-router';
-import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { type ReactNode } from 'react';
 import { BatchSummaryRow } from '@/components/catalogue/BatchSummaryRow';
 import { BalanceNotice } from '@/components/enrolments/BalanceNotice';
 import { ChangeButtons } from '@/components/enrolments/ChangeButtons';
-import { ReceiptRow } from '@/components/payments/ReceiptRow';
 import { RefundNotices } from '@/components/refunds/RefundNotices';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { ENROLMENT_STATUS_LABELS } from '@/constants/paymentLabels';
-import type { Payment, StudentRecord } from '@/services/api/generated';
+import type { StudentRecord } from '@/services/api/generated';
 import { formatRupees } from '@/utils/money';
-import { VoidSheet } from './VoidSheet';
 
 export function StudentEnrolments({ record }: { record: StudentRecord }): ReactNode {
   if (record.enrolments.length === 0) {
@@ -43,33 +39,4 @@ export function StudentEnrolments({ record }: { record: StudentRecord }): ReactN
       )}
     </Card>
   ));
-}
-
-export function StudentPayments({ record }: { record: StudentRecord }): ReactNode {
-  const [paymentToVoid, setPaymentToVoid] = useState<Payment>();
-  return (
-    <>
-      {record.officeNotes.map((note) => (
-        <Notice key={note} tone="neutral" message={note} />
-      ))}
-      {record.payments.length === 0 && <Text variant="bodySmall">No payments yet.</Text>}
-      {record.payments.map((payment) => (
-        <View key={payment.id}>
-          <ReceiptRow payment={payment} />
-          {payment.method !== 'gateway' && !payment.isVoid && (
-            <Button
-              label={`Void ${payment.receiptNo}`}
-              variant="plain"
-              isCompact
-              className="self-end px-0"
-              onPress={() => setPaymentToVoid(payment)}
-            />
-          )}
-        </View>
-      ))}
-      {paymentToVoid && (
-        <VoidSheet payment={paymentToVoid} onClose={() => setPaymentToVoid(undefined)} />
-      )}
-    </>
-  );
 }

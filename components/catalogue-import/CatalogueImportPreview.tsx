@@ -41,7 +41,7 @@ function buildRows({ rows, errors }: CatalogueImportResult): PreviewRow[] {
     : rows.map((row) => ({ ...row, badge: ACTION_BADGES[row.action] }));
 }
 
-export function ImportPreview({
+export function CatalogueImportPreview({
   fileName,
   preview,
 }: {

@@ -12,19 +12,19 @@ import { MAX_QUESTION_COUNT } from '@/utils/questions';
 import { formatCount } from '@/utils/text';
 import { QuestionList } from '../QuestionList';
 
-interface ImportPreviewProps {
+interface QuestionImportPreviewProps {
   preview: QuestionImport;
   existingCount: number;
   onAdd: () => void;
   onBack: () => void;
 }
 
-export function ImportPreview({
+export function QuestionImportPreview({
   preview: { questions, errors },
   existingCount,
   onAdd,
   onBack,
-}: ImportPreviewProps): ReactNode {
+}: QuestionImportPreviewProps): ReactNode {
   const hasErrors = errors.length > 0;
   const [section, setSection] = useState<'errors' | 'questions'>(
     hasErrors ? 'errors' : 'questions',
