@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import Armchair from 'lucide-react-native/icons/armchair';
 import Award from 'lucide-react-native/icons/award';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Clock from 'lucide-react-native/icons/clock';
 import Copy from 'lucide-react-native/icons/copy';
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
@@ -31,6 +32,7 @@ function buildShortcuts({ id, courseId, isEditable }: ManagedBatch): Shortcut[] 
   return [
     { icon: Users, label: 'Roster', href: `/admin/batches/${id}/roster` },
     ...(isEditable ? [editShortcut] : []),
+    { icon: ClipboardList, label: 'Tests', href: `/faculty/batches/${id}` },
     { icon: Award, label: 'Certificates', href: `/admin/certificates/${id}` },
     {
       icon: Megaphone,

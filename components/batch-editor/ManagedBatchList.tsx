@@ -37,7 +37,7 @@ export function ManagedBatchList(): ReactNode {
             <CourseSelectField
               control={control}
               name="courseId"
-              label="Show"
+              label="Course"
               emptyLabel="All courses"
             />
           </View>
@@ -56,6 +56,10 @@ export function ManagedBatchList(): ReactNode {
           icon: CalendarDays,
           title: `No ${stage} batches`,
           description: 'Add a batch below, or import a schedule from a spreadsheet.',
+          action: {
+            label: 'Import batches',
+            onPress: () => router.push('/admin/import?kind=batches'),
+          },
         }}
       />
     </>

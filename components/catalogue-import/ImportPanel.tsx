@@ -27,7 +27,7 @@ export function ImportPanel({ kind }: { kind: CatalogueImportKind }): ReactNode 
     kind,
     () => {
       showToast('Import saved');
-      router.dismissTo(`/admin/${kind}`);
+      router.dismissTo(kind === 'courses' ? '/admin/courses' : '/admin/batches');
     },
   );
   const changeCount =

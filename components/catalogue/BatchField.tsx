@@ -3,9 +3,14 @@ import type { FieldValues } from 'react-hook-form';
 import { RadioField } from '@/components/form/ChoiceFields';
 import type { FieldProps } from '@/components/form/FieldFrame';
 import type { Batch } from '@/services/api/generated';
-import { formatDateRange } from '@/utils/dates';
+import { formatDateRange, getToday } from '@/utils/dates';
 import { formatRupees } from '@/utils/money';
 import { formatCount } from '@/utils/text';
+
+function describeBatch({ fee, seatsLeft, startDate }: Batch): string {
+  const summary = `${formatRupees(fee)} · ${formatCount(seatsLeft, 'seat')} left`;
+  return startDate <= getToday() ? `${summary} · Started` : summary;
+}
 
 export function BatchField<Fields extends FieldValues, Values>({
   batches,
@@ -14,7 +19,7 @@ export function BatchField<Fields extends FieldValues, Values>({
   const options = batches.map((batch) => ({
     value: batch.id,
     label: formatDateRange(batch.startDate, batch.endDate),
-    description: `${formatRupees(batch.fee)} · ${formatCount(batch.seatsLeft, 'seat')} left`,
+    description: describeBatch(batch),
   }));
   return (
     <RadioField

@@ -4,7 +4,8 @@ import { BatchField } from '@/components/catalogue/BatchField';
 import { toCourseOptions } from '@/components/catalogue/courseOptions';
 import { SelectField } from '@/components/form/SelectField';
 import { QueryView } from '@/components/query/QueryView';
-import { useCourse, useCourses } from '@/hooks/catalogue/useCourses';
+import { useCourses } from '@/hooks/catalogue/useCourses';
+import { useOfficeBatches } from '@/hooks/front-desk/useOfficeBatches';
 
 interface CourseBatchInput {
   courseId: string;
@@ -41,10 +42,8 @@ export function CourseBatchFields(): ReactNode {
 function BatchChoice({ courseId }: { courseId: string }): ReactNode {
   const { control } = useFormContext<CourseBatchInput>();
   return (
-    <QueryView query={useCourse(courseId)}>
-      {(course) => (
-        <BatchField control={control} name="batchId" label="Batch" batches={course.batches} />
-      )}
+    <QueryView query={useOfficeBatches(courseId)}>
+      {(batches) => <BatchField control={control} name="batchId" label="Batch" batches={batches} />}
     </QueryView>
   );
 }

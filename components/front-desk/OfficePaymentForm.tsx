@@ -21,6 +21,11 @@ const schema = receivedPaymentSchema.extend({
   payableKey: z.string().min(1, 'Choose what this is for'),
 });
 
+function getOnlyBalanceKey(payables: Payable[]): string {
+  const [balance, otherBalance] = payables.filter(({ purchase }) => purchase.kind === 'enrolment');
+  return balance && !otherBalance ? balance.key : '';
+}
+
 interface OfficePaymentFormProps {
   userId: string;
   payables: Payable[];
@@ -36,7 +41,10 @@ export function OfficePaymentForm({
   const recording = useRecordOfficePayment();
   const form = useApiForm({
     schema,
-    defaultValues: { ...DEFAULT_RECEIVED_PAYMENT, payableKey: initialKey },
+    defaultValues: {
+      ...DEFAULT_RECEIVED_PAYMENT,
+      payableKey: initialKey ?? getOnlyBalanceKey(payables),
+    },
     onSubmit: submitPayment,
   });
   const payableKey = useWatch({ control: form.control, name: 'payableKey' });

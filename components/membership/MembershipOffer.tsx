@@ -41,7 +41,7 @@ export function MembershipOffer({ plan, user }: MembershipOfferProps): ReactNode
   return (
     <>
       <ScrollBody>
-        <FeatureCard overline="Academy membership" icon={Anchor}>
+        <FeatureCard overline="Membership" icon={Anchor}>
           <Text
             variant="displaySmall"
             color="brandText"

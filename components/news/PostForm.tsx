@@ -76,6 +76,9 @@ export function PostForm({ post }: { post?: Post }): ReactNode {
         control={control}
         name="summary"
         label="Summary"
+        multiline
+        submitBehavior="blurAndSubmit"
+        className="min-h-20"
         hint="One sentence for lists and notifications."
       />
       <View className="gap-2">

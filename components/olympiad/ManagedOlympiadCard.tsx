@@ -27,7 +27,7 @@ export function ManagedOlympiadCard({ olympiad }: { olympiad: ManagedOlympiad })
         {edition}
       </Text>
       <ValueRow label="Entrants" value={formatNumber(olympiad.entryCount)} />
-      <ValueRow label="Fee" value={formatRupees(olympiad.fee)} />
+      <ValueRow label="Fee" value={olympiad.fee === 0 ? 'Free' : formatRupees(olympiad.fee)} />
       <ValueRow label="Test" value={test ? formatInstantDate(test.opensAt) : 'Not scheduled'} />
       <View className="flex-row flex-wrap gap-2 pt-2">
         {links.map(({ label, href }) => (
