@@ -24,7 +24,6 @@ async function sendCode(contact = 'arjun@example.com') {
 async function enterCode(contact, code = '004217') {
   await sendCode(contact);
   await typeText('Six-digit code', code);
-  await pressButton('Continue');
 }
 
 async function fillSignUpForm() {
@@ -77,7 +76,6 @@ it('keeps the typed details when the code expires during sign-up', async () => {
   refuseCode('profile_required');
 
   await typeText('Six-digit code', '111111');
-  await pressButton('Continue');
 
   expect(await screen.findByLabelText('Full name')).toHaveDisplayValue('Arjun Nair');
 });

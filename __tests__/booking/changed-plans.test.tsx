@@ -36,6 +36,14 @@ describe('cancellation', () => {
     expect(backend.getRequests('cancelEnrolment')[0].body).toEqual({ expectedRefund: 50_000 });
   });
 
+  it('offers a transfer instead', async () => {
+    await openCancellation(buildUser());
+
+    await pressButton('Transfer to another batch instead');
+
+    expect(await screen.findByRole('heading', { name: 'Transfer' })).toBeOnTheScreen();
+  });
+
   it('lets the office waive the charge with a reason', async () => {
     await openCancellation(buildAdmin());
 
@@ -62,6 +70,14 @@ describe('cancellation', () => {
 });
 
 describe('transfer', () => {
+  it('points to the office once it is too late in the app', async () => {
+    backend.setResponse('getEnrolment', buildEnrolment({ canTransfer: false, canCancel: false }));
+
+    await renderApp('/enrolments/enrolment-1', { user: buildUser() });
+
+    expect(await screen.findByRole('button', { name: 'Call' })).toBeOnTheScreen();
+  });
+
   it('confirms the charge plus the fee increase', async () => {
     const batch = buildBatch({ id: 'batch-2', startDate: '2027-04-05', endDate: '2027-04-09' });
     backend.setResponse('previewTransfer', {

@@ -32,6 +32,14 @@ it('polls until the payment succeeds and then shows the receipt number', async (
   expect(await screen.findByText('RC/26-27/000123')).toBeOnTheScreen();
 });
 
+it('leads from a confirmed seat back to the catalogue', async () => {
+  await openResult(buildSucceededPayment({ purpose: 'course' }));
+
+  await pressButton('Book another');
+
+  expect(await screen.findByLabelText('Search by code or name')).toBeOnTheScreen();
+});
+
 it('reopens the same order while confirming', async () => {
   const device = await openResult(buildPayment({ checkoutUrl: 'https://gateway.test/order-1' }));
 

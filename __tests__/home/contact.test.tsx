@@ -1,5 +1,6 @@
 import { pressButton } from '@/dev/testing/actions';
 import { backend } from '@/dev/testing/backend';
+import { buildCourseDetail } from '@/dev/testing/fixtures/catalogue';
 import { buildInstitute } from '@/dev/testing/fixtures/institute';
 import { renderApp } from '@/dev/testing/renderApp';
 
@@ -16,4 +17,12 @@ it.each([
   await pressButton(label);
 
   expect(device.sharing.openUrl).toHaveBeenCalledWith(expectedUrl);
+});
+
+it("offers admissions' contacts on a course", async () => {
+  backend.setResponse('getCourse', buildCourseDetail());
+
+  await renderApp('/courses/course-1');
+
+  expect(await screen.findByRole('button', { name: 'WhatsApp' })).toBeOnTheScreen();
 });

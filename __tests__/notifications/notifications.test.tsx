@@ -53,7 +53,6 @@ describe('a tapped push', () => {
     await typeText(/^Email/, 'arjun@example.com');
     await pressButton('Send code');
     await typeText('Six-digit code', '123456');
-    await pressButton('Continue');
 
     expect(await screen.findByText('Send me offers')).toBeOnTheScreen();
   });

@@ -35,7 +35,6 @@ describe('the profile', () => {
     await typeText('Email address', 'new@example.com');
     await pressButton('Send code');
     await typeText('Six-digit code', '004217');
-    await pressButton('Continue');
 
     expect(backend.getRequests('linkContact')[0].body).toEqual({
       contact: 'new@example.com',

@@ -11,6 +11,7 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import ShipWheel from 'lucide-react-native/icons/ship-wheel';
 import UserCheck from 'lucide-react-native/icons/user-check';
 import type { ReactNode } from 'react';
+import { ContactButtons } from '@/components/institute/ContactButtons';
 import { Card } from '@/components/ui/Card';
 import { DetailRow } from '@/components/ui/DetailRow';
 import { FeatureCard } from '@/components/ui/FeatureCard';
@@ -64,6 +65,7 @@ export function CourseFacts({ course }: { course: CourseDetail }): ReactNode {
           />
           <DetailRow icon={BookMarked} label="STCW reference" value={course.stcwReference} />
         </Card>
+        <ContactButtons />
       </Section>
       <RelatedCourses title="Take first" courses={course.prerequisites} />
       <RelatedCourses

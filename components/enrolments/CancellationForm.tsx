@@ -1,8 +1,10 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { FormProvider, useWatch } from 'react-hook-form';
 import { BatchSummaryRow } from '@/components/catalogue/BatchSummaryRow';
 import { FormBody } from '@/components/form/FormBody';
 import { goBack } from '@/components/navigation/goBack';
+import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
 import { ValueRow } from '@/components/ui/ValueRow';
@@ -56,6 +58,14 @@ export function CancellationForm({ preview }: { preview: CancellationPreview }):
           tone="warning"
           message="The seat is given up at once, and this cannot be undone. Nothing more is owed."
         />
+        {enrolment.canTransfer && (
+          <Button
+            label="Transfer to another batch instead"
+            variant="secondary"
+            isCompact
+            onPress={() => router.replace(`/enrolments/${enrolment.id}/transfer`)}
+          />
+        )}
       </FormBody>
     </FormProvider>
   );

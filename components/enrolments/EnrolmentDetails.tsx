@@ -9,10 +9,10 @@ import { ValueRow } from '@/components/ui/ValueRow';
 import type { Enrolment } from '@/services/api/generated';
 import { formatDate, formatTime } from '@/utils/dates';
 import { formatRupees } from '@/utils/money';
+import { ChangeOfPlans } from './ChangeOfPlans';
 import { EnrolmentCard } from './EnrolmentCard';
 import { FeeBreakdown } from './FeeBreakdown';
 import { HoldPanel, type FetchedEnrolmentProps } from './HoldPanel';
-import { ChangeButtons } from './ChangeButtons';
 
 export function EnrolmentDetails({ enrolment, fetchedAt }: FetchedEnrolmentProps): ReactNode {
   const isAttending =
@@ -34,11 +34,7 @@ export function EnrolmentDetails({ enrolment, fetchedAt }: FetchedEnrolmentProps
           )}
         </Card>
       </Section>
-      {enrolment.canCancel && !enrolment.isBatchCancelled && (
-        <Section title="Change of plans">
-          <ChangeButtons enrolment={enrolment} />
-        </Section>
-      )}
+      {isAttending && <ChangeOfPlans enrolment={enrolment} />}
     </>
   );
 }

@@ -48,7 +48,7 @@ export function TransferForm({ preview }: { preview: TransferPreview }): ReactNo
       <EmptyState
         icon={CalendarX}
         title="No other batch has a seat"
-        description="The current seat is unchanged. Check again when new dates are out."
+        description="The current seat is unchanged. Check again when new dates are out, or go back to cancel it."
       />
     );
   }

@@ -14,7 +14,7 @@ export function ActionCard({ title, items }: { title: string; items: ActionItem[
     return null;
   }
   return (
-    <View className="gap-3 border-l-4 border-accent bg-surfaceMuted p-4">
+    <View className="gap-2 border-l-4 border-accent bg-surfaceMuted p-3">
       <View className="flex-row items-center gap-2">
         <Glyph icon={TriangleAlert} color="accentForeground" />
         <Text variant="cardTitle" role="heading" className="flex-1">
@@ -29,18 +29,20 @@ export function ActionCard({ title, items }: { title: string; items: ActionItem[
         </Text>
       </View>
       {items.map((item) => (
-        <Card key={item.id} className="gap-1.5 p-4">
-          <Badge {...item.badge} />
+        <Card key={item.id} className="gap-0.5 p-3">
           <Text variant="rowTitle">{item.title}</Text>
           <Text variant="bodySmall">{item.reason}</Text>
-          <Button
-            label={item.buttonLabel}
-            accessibilityLabel={`${item.buttonLabel}: ${item.title}`}
-            variant="primary"
-            isCompact
-            className="mt-1.5 self-start"
-            onPress={() => router.push(item.link)}
-          />
+          <View className="mt-1.5 flex-row flex-wrap items-center justify-between gap-2">
+            <Badge {...item.badge} />
+            <Button
+              label={item.buttonLabel}
+              accessibilityLabel={`${item.buttonLabel}: ${item.title}`}
+              variant="primary"
+              isCompact
+
+              onPress={() => router.push(item.link)}
+            />
+          </View>
         </Card>
       ))}
     </View>

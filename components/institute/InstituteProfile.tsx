@@ -19,6 +19,8 @@ import { formatNumber } from '@/utils/money';
 import { ContactButtons } from './ContactButtons';
 import { PrivacyNoticeSheet } from './PrivacyNoticeSheet';
 
+const DEFAULT_INTRODUCTION = 'STCW and competency courses for merchant-navy officers and ratings.';
+
 const TOPICS = [
   { field: 'certification', title: 'Certification', icon: Award },
   { field: 'faculty', title: 'Faculty', icon: GraduationCap },
@@ -46,7 +48,7 @@ export function InstituteProfile({ institute }: { institute: Institute }): React
   const counters = buildCounters(institute);
   return (
     <>
-      {institute.introduction !== null && <Text>{institute.introduction}</Text>}
+      <Text>{institute.introduction ?? DEFAULT_INTRODUCTION}</Text>
       <ContactButtons />
       {counters.length > 0 && <CounterStrip counters={counters} />}
       {TOPICS.filter(({ field }) => institute[field]).map(({ field, title, icon }) => (

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { BalanceNotice } from '@/components/enrolments/BalanceNotice';
 import { ScrollBody } from '@/components/navigation/ScrollBody';
 import { RefundNotices } from '@/components/refunds/RefundNotices';
@@ -56,12 +57,24 @@ export function PaymentSucceeded({ payment }: PaymentResultProps): ReactNode {
       </ScrollBody>
       <Footer>
         <Button label="View receipt" onPress={() => openReceipt(payment)} />
-        <Button
-          label={purchase.linkLabel}
-          variant="secondary"
-          isCompact
-          onPress={() => router.replace(purchase.href)}
-        />
+        <View className="flex-row flex-wrap gap-2">
+          <Button
+            label={purchase.linkLabel}
+            variant="secondary"
+            isCompact
+            className="grow"
+            onPress={() => router.replace(purchase.href)}
+          />
+          {payment.purpose === 'course' && (
+            <Button
+              label="Book another"
+              variant="secondary"
+              isCompact
+              className="grow"
+              onPress={() => router.dismissTo('/courses')}
+            />
+          )}
+        </View>
       </Footer>
     </>
   );

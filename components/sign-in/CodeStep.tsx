@@ -38,6 +38,15 @@ export function CodeStep({
     defaultValues: { code: '' },
     onSubmit: ({ code }) => onSubmit(code),
   });
+
+  function changeCode(code: string): void {
+    form.setValue('code', code);
+    form.clearErrors();
+    if (schema.safeParse({ code }).success) {
+      form.submit();
+    }
+  }
+
   return (
     <FormBody form={form} submitLabel="Continue" busyLabel="Checking" isBrief>
       <Text>We sent a code to {contact}. It works for 10 minutes.</Text>
@@ -49,6 +58,7 @@ export function CodeStep({
         autoComplete="one-time-code"
         autoFocus
         className="font-lexend700 text-[24px] tracking-[8px]"
+        onChangeText={changeCode}
         onSubmitEditing={form.submit}
       />
       <View className="gap-2">

@@ -41,7 +41,6 @@ export async function enterCode(page, server, contact) {
   await getLabel(page, 'Six-digit code').waitFor();
   const [message] = await server.listMessages(contact);
   await getLabel(page, 'Six-digit code').fill(message.body.match(/\d{6}/)[0]);
-  await pressButton(page, 'Continue');
 }
 
 export async function signUp(page, server, { email, referralCode = '' }) {

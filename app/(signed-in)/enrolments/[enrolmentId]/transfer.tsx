@@ -9,7 +9,7 @@ export default function TransferScreen(): ReactNode {
   const { enrolmentId } = useLocalSearchParams<{ enrolmentId: string }>();
   const query = useTransferPreview(enrolmentId);
   return (
-    <FlowScreen overline="Booking" title="Change batch">
+    <FlowScreen overline="Booking" title="Transfer">
       <FreshQueryView query={query}>
         {(preview) => <TransferForm preview={preview} />}
       </FreshQueryView>
