@@ -68,7 +68,7 @@ async function chooseFile(page, buttonName, file) {
 
 async function openImporter(page) {
   await getLabel(page, 'Title').fill('Lights');
-  await page.getByRole('tab', { name: 'Questions (0)' }).click();
+  await pressButton(page, 'Next: questions');
   await pressButton(page, 'Import');
 }
 

@@ -45,6 +45,27 @@ describe('the test editor', () => {
     });
   });
 
+  it('leads from the details of a new test to its questions', async () => {
+    await renderApp('/faculty/tests/new?batchId=batch-1', { user });
+
+    await pressButton('Next: questions');
+
+    expect(screen.getByText('No questions yet')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['Add 3 questions', 'Questions (5)'],
+    ['Replace the test’s 2 questions', 'Questions (3)'],
+  ])('after "%s" has %s', async (buttonName, expectedTab) => {
+    backend.setResponse('getManagedTest', buildManagedTest({ questions: buildQuestions(2) }));
+    await openQuestions('/faculty/tests/test-1/edit');
+    await previewImport({ questions: buildQuestions(3), errors: [] });
+
+    await pressButton(buttonName);
+
+    expect(screen.getByRole('tab', { name: expectedTab })).toBeOnTheScreen();
+  });
+
   it('has no default correct option', async () => {
     await openQuestions();
     await typeQuestion();

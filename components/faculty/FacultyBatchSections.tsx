@@ -75,7 +75,11 @@ function ManagedTestRow({ test }: { test: ManagedTestSummary }): ReactNode {
       leading={<DateTile date={splitInstant(test.opensAt).date} />}
       title={test.title}
       caption={`${formatCount(test.questionCount, 'question')} · ${formatCount(test.attemptCount, 'attempt')}`}
-      onPress={() => router.push(`/faculty/tests/${test.id}/${hasOpened ? 'results' : 'edit'}`)}
+      onPress={() =>
+        router.push(
+          hasOpened ? `/faculty/tests/${test.id}/results` : `/faculty/tests/${test.id}/edit`,
+        )
+      }
     >
       <Badge {...MANAGED_TEST_LABELS[test.state]} />
     </ListRow>

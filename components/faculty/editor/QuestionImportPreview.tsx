@@ -16,6 +16,7 @@ interface QuestionImportPreviewProps {
   preview: QuestionImport;
   existingCount: number;
   onAdd: () => void;
+  onReplace: () => void;
   onBack: () => void;
 }
 
@@ -23,6 +24,7 @@ export function QuestionImportPreview({
   preview: { questions, errors },
   existingCount,
   onAdd,
+  onReplace,
   onBack,
 }: QuestionImportPreviewProps): ReactNode {
   const hasErrors = errors.length > 0;
@@ -78,7 +80,15 @@ export function QuestionImportPreview({
           isDisabled={isOverLimit || questions.length === 0}
           onPress={onAdd}
         />
-        <Button label="Change file or text" variant="secondary" isCompact onPress={onBack} />
+        {existingCount > 0 && questions.length > 0 && (
+          <Button
+            label={`Replace the test’s ${formatCount(existingCount, 'question')}`}
+            variant="secondary"
+            isCompact
+            onPress={onReplace}
+          />
+        )}
+        <Button label="Change file or text" variant="plain" isCompact onPress={onBack} />
       </Footer>
     </>
   );

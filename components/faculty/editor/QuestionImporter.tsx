@@ -23,14 +23,15 @@ const EXAMPLE_TEXT = '1. Colour of the port light?\na) Red\nb) Green\nAns: a';
 const schema = z.object({ text: z.string().min(1, 'Paste your questions, or choose a file') });
 
 interface QuestionImporterProps {
-  existingCount: number;
-  onAdd: (questions: Question[]) => void;
+  /** The questions that the test already has. */
+  questions: Question[];
+  onChange: (questions: Question[]) => void;
   onClose: () => void;
 }
 
 export function QuestionImporter({
-  existingCount,
-  onAdd,
+  questions,
+  onChange,
   onClose,
 }: QuestionImporterProps): ReactNode {
   const [preview, setPreview] = useState<QuestionImport>();
@@ -44,16 +45,19 @@ export function QuestionImporter({
     onSubmit: async ({ text }) => setPreview((await textImport.mutateAsync(text)).data),
   });
 
+  function finishImport(newQuestions: Question[]): void {
+    onChange(newQuestions);
+    onClose();
+  }
+
   if (preview) {
     return (
       <QuestionImportPreview
         preview={preview}
-        existingCount={existingCount}
+        existingCount={questions.length}
         onBack={() => setPreview(undefined)}
-        onAdd={() => {
-          onAdd(preview.questions);
-          onClose();
-        }}
+        onAdd={() => finishImport([...questions, ...preview.questions])}
+        onReplace={() => finishImport(preview.questions)}
       />
     );
   }

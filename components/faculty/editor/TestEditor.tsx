@@ -56,8 +56,8 @@ export function TestEditor({ test, batchId, olympiadId }: TestEditorProps): Reac
     <>
       {isImporting ? (
         <QuestionImporter
-          existingCount={questions.length}
-          onAdd={(imported) => setQuestions([...questions, ...imported])}
+          questions={questions}
+          onChange={setQuestions}
           onClose={() => setIsImporting(false)}
         />
       ) : (
@@ -81,13 +81,18 @@ export function TestEditor({ test, batchId, olympiadId }: TestEditorProps): Reac
             />
           )}
           <Footer>
-            <OnlineButton
-              label={isScheduled ? 'Save changes' : 'Schedule test'}
-              busyLabel="Saving"
-              isBusy={isSubmitting}
-              error={form.submitError}
-              onPress={() => saveTest({ isDraft: false })}
-            />
+            {questions.length === 0 && section === 'details' && !form.submitError ? (
+              <Button label="Next: questions" onPress={() => setSection('questions')} />
+            ) : (
+              <OnlineButton
+                label={isScheduled ? 'Save changes' : 'Schedule test'}
+                busyLabel="Saving"
+                isBusy={isSubmitting}
+                error={form.submitError}
+                isDisabled={questions.length === 0}
+                onPress={() => saveTest({ isDraft: false })}
+              />
+            )}
             {!test?.attemptCount && (
               <Button
                 label="Save as draft"
