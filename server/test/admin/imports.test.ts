@@ -97,6 +97,7 @@ describe('batch import', () => {
     ['AFF;03/25/2027;26/03/2027;5000;24', 'Start date: Cannot read "03/25/2027"'],
     ['AFF;30/02/2027;26/03/2027;5000;24', 'Start date: Cannot read "30/02/2027"'],
     ['AFF;27-03-05;27-03-09;5000;24', '27 Mar 2005 has passed'],
+    ['AFF;09/05/2027;09/09/2027;5000;24', '9 May 2027 to 9 Sep 2027 is far longer'],
     ['AFF;06/03/2027;09/03/2027;5.000;24', 'Fee: Cannot read "5.000"'],
     ['AFF;06/03/2027;04/03/2027;5000;24', 'cannot be before the start date'],
     ['XYZ;06/03/2027;09/03/2027;5000;24', 'No course has the code XYZ'],
@@ -105,6 +106,14 @@ describe('batch import', () => {
     expect(await importBatches([BATCH_ROW, row])).toMatchObject({
       isSaved: false,
       errors: [{ rowNumber: 3, message: expect.stringContaining(expectedMessage) }],
+    });
+  });
+
+  it('accepts whole months for a long course', async () => {
+    await createCourse({ code: 'MATE', durationDays: 120 });
+
+    expect(await importBatches(['MATE;01/05/2027;01/09/2027;5000;24'])).toMatchObject({
+      isSaved: true,
     });
   });
 

@@ -18,6 +18,8 @@ import { batchInputSchema, type BatchInput } from '../catalogue/schemas.ts';
 import { getCourseId } from './course-importer.ts';
 import type { Cells, ImportColumns, Importer, PlannedRow } from './run-import.ts';
 
+const MONTH_COUNT = 12;
+
 const BATCH_COLUMNS: ImportColumns = {
   courseCode: { headings: ['Course code', 'Code'], isRequired: true, example: 'AFF' },
   startDate: { headings: ['Start date', 'Start', 'From'], isRequired: true, example: '05/03/2027' },
@@ -63,6 +65,7 @@ type BatchRecord = Omit<BatchInput, 'facultyIds'>;
 interface BatchIndex {
   today: string;
   courseIdsByCode: Map<string, string>;
+  durationsByCode: Map<string, number>;
   storedByName: Map<string, Batch>;
 }
 
@@ -75,6 +78,7 @@ async function loadBatchIndex(scope: DatabaseScope, rows: Cells[]): Promise<Batc
   return {
     today: getToday(scope.clock),
     courseIdsByCode: new Map(courses.map((course) => [course.code, course.id])),
+    durationsByCode: new Map(courses.map((course) => [course.code, course.durationDays])),
     storedByName: new Map(batches.map((batch) => [formatBatchName(batch), batch])),
   };
 }
@@ -91,9 +95,16 @@ function describeBatch(batch: BatchRecord): string {
     .join(' · ');
 }
 
+// 09/05 to 09/09, meant as 5 to 9 September, reads day first as four whole months.
+function looksMonthFirst({ startDate, endDate }: BatchRecord, durationDays = 0): boolean {
+  const startDay = Number(startDate.slice(8));
+  const spansWholeMonths = startDate !== endDate && startDay === Number(endDate.slice(8));
+  return spansWholeMonths && startDay <= MONTH_COUNT && durationDays <= MONTH_COUNT;
+}
+
 /** A batch is identified by its course and start date. An import never changes a stored one. */
 function planBatch(
-  { today, courseIdsByCode, storedByName }: BatchIndex,
+  { today, courseIdsByCode, durationsByCode, storedByName }: BatchIndex,
   cells: Cells,
 ): PlannedRow<BatchRecord> {
   const { courseCode, ...fields } = batchCellsSchema.parse(cells);
@@ -120,6 +131,12 @@ function planBatch(
     throw new BusinessRuleError(
       'start_date_passed',
       `Start date: ${formatDate(values.startDate)} has passed`,
+    );
+  }
+  if (looksMonthFirst(values, durationsByCode.get(courseCode))) {
+    throw new BusinessRuleError(
+      'dates_month_first',
+      `${formatDateRange(values.startDate, values.endDate)} is far longer than this course. Write the day first, as in 05/03/2027.`,
     );
   }
   return { ...row, action: 'create' };
