@@ -3,15 +3,17 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import { useState, type ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
+import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
+import Animated from 'react-native-reanimated';
 import { IconButton } from '@/components/ui/IconButton';
+import { useZoomGesture } from '@/hooks/useZoomGesture';
 
-const MAX_SCALE = 4;
+const ZOOM_STEP = 2;
 
 /** Shows a local image, which it never copies to the image cache. */
 export function ZoomableImage({ uri }: { uri: string }): ReactNode {
   const [viewport, setViewport] = useState({ width: 0, height: 0 });
-  const [scale, setScale] = useState(1);
   const [degrees, setDegrees] = useState(0);
   const [imageSize, setImageSize] = useState({ width: 1, height: 1 });
 
@@ -21,9 +23,10 @@ export function ZoomableImage({ uri }: { uri: string }): ReactNode {
     viewport.width / rotatedSize.width,
     viewport.height / rotatedSize.height,
   );
-  const ratio = fitRatio * scale;
-  const width = Math.max(viewport.width, rotatedSize.width * ratio);
-  const height = Math.max(viewport.height, rotatedSize.height * ratio);
+  const zoom = useZoomGesture(
+    { width: rotatedSize.width * fitRatio, height: rotatedSize.height * fitRatio },
+    viewport,
+  );
 
   return (
     <View className="flex-1 bg-canvas">
@@ -38,35 +41,41 @@ export function ZoomableImage({ uri }: { uri: string }): ReactNode {
           icon={ZoomOut}
           label="Zoom out"
           color="brandText"
-          onPress={() => setScale(Math.max(1, scale - 1))}
+          onPress={() => zoom.multiplyScale(1 / ZOOM_STEP)}
         />
         <IconButton
           icon={ZoomIn}
           label="Zoom in"
           color="brandText"
-          onPress={() => setScale(Math.min(MAX_SCALE, scale + 1))}
+          onPress={() => zoom.multiplyScale(ZOOM_STEP)}
         />
       </View>
-      <ScrollView style={{ flex: 1 }} onLayout={(event) => setViewport(event.nativeEvent.layout)}>
-        <ScrollView horizontal tabIndex={0}>
-          <View className="items-center justify-center overflow-hidden" style={{ width, height }}>
-            <Image
-              source={uri}
-              alt="Uploaded document"
-              accessibilityLabel="Uploaded document"
-              contentFit="contain"
-              cachePolicy="none"
-              allowDownscaling={false}
-              onLoad={(event) => setImageSize(event.source)}
-              style={{
-                width: imageSize.width * ratio,
-                height: imageSize.height * ratio,
-                transform: [{ rotate: `${degrees}deg` }],
-              }}
-            />
+      <GestureHandlerRootView>
+        <GestureDetector gesture={zoom.gesture}>
+          <View
+            collapsable={false}
+            className="flex-1 items-center justify-center overflow-hidden"
+            onLayout={(event) => setViewport(event.nativeEvent.layout)}
+          >
+            <Animated.View style={zoom.style}>
+              <Image
+                source={uri}
+                alt="Uploaded document"
+                accessibilityLabel="Uploaded document"
+                contentFit="contain"
+                cachePolicy="none"
+                allowDownscaling={false}
+                onLoad={(event) => setImageSize(event.source)}
+                style={{
+                  width: imageSize.width * fitRatio,
+                  height: imageSize.height * fitRatio,
+                  transform: [{ rotate: `${degrees}deg` }],
+                }}
+              />
+            </Animated.View>
           </View>
-        </ScrollView>
-      </ScrollView>
+        </GestureDetector>
+      </GestureHandlerRootView>
     </View>
   );
 }
