@@ -80,6 +80,16 @@ it('keeps the typed details when the code expires during sign-up', async () => {
   expect(await screen.findByLabelText('Full name')).toHaveDisplayValue('Arjun Nair');
 });
 
+it('asks an email sign-up for its mobile number along with the other fields', async () => {
+  refuseCode('profile_required');
+  await renderApp('/sign-in');
+  await enterCode('arjun@example.com');
+
+  await pressButton('Create account');
+
+  expect(await screen.findByText('Enter your mobile number')).toBeOnTheScreen();
+});
+
 it('asks before discarding a half-filled sign-up', async () => {
   await renderApp('/sign-in');
   await fillSignUpForm();

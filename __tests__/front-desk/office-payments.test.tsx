@@ -1,5 +1,11 @@
 import { screen } from '@testing-library/react-native';
-import { pressButton, pressControl, selectOption, typeText } from '@/dev/testing/actions';
+import {
+  advanceTime,
+  pressButton,
+  pressControl,
+  selectOption,
+  typeText,
+} from '@/dev/testing/actions';
 import { backend } from '@/dev/testing/backend';
 import { buildEnrolment, buildQuote, buildSucceededPayment } from '@/dev/testing/fixtures/booking';
 import { buildBatch, buildCourseSummary } from '@/dev/testing/fixtures/catalogue';
@@ -108,6 +114,7 @@ it('collects a balance from its enrolment and shares the receipt', async () => {
   const device = await openAsAdmin('/admin/students/user-1', {
     enrolments: [buildEnrolment({ balance: 700_000 })],
   });
+  await advanceTime(1000);
 
   await pressButton('Collect ₹7,000');
   await pressButton('Issue receipt');

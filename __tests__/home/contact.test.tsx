@@ -1,3 +1,4 @@
+import { screen } from '@testing-library/react-native';
 import { pressButton } from '@/dev/testing/actions';
 import { backend } from '@/dev/testing/backend';
 import { buildCourseDetail } from '@/dev/testing/fixtures/catalogue';

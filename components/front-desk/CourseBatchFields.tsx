@@ -4,8 +4,10 @@ import { BatchField } from '@/components/catalogue/BatchField';
 import { toCourseOptions } from '@/components/catalogue/courseOptions';
 import { SelectField } from '@/components/form/SelectField';
 import { QueryView } from '@/components/query/QueryView';
+import { useManagedBatches } from '@/hooks/admin/useManagedCatalogue';
 import { useCourses } from '@/hooks/catalogue/useCourses';
-import { useOfficeBatches } from '@/hooks/front-desk/useOfficeBatches';
+import type { Batch } from '@/services/api/generated';
+import { getToday } from '@/utils/dates';
 
 interface CourseBatchInput {
   courseId: string;
@@ -39,11 +41,24 @@ export function CourseBatchFields(): ReactNode {
   );
 }
 
+function isBookableAtOffice({ status, endDate }: Batch): boolean {
+  return status !== 'cancelled' && status !== 'completed' && endDate >= getToday();
+}
+
 function BatchChoice({ courseId }: { courseId: string }): ReactNode {
   const { control } = useFormContext<CourseBatchInput>();
+  // The latest start date comes first.
+  const query = useManagedBatches({ courseId, limit: 200 });
   return (
-    <QueryView query={useOfficeBatches(courseId)}>
-      {(batches) => <BatchField control={control} name="batchId" label="Batch" batches={batches} />}
+    <QueryView query={query}>
+      {(batches) => (
+        <BatchField
+          control={control}
+          name="batchId"
+          label="Batch"
+          batches={batches.filter(isBookableAtOffice).reverse()}
+        />
+      )}
     </QueryView>
   );
 }

@@ -36,7 +36,7 @@ interface OfficePaymentFormProps {
 export function OfficePaymentForm({
   userId,
   payables,
-  initialKey = '',
+  initialKey,
 }: OfficePaymentFormProps): ReactNode {
   const recording = useRecordOfficePayment();
   const form = useApiForm({

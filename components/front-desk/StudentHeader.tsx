@@ -1,11 +1,17 @@
 import { router } from 'expo-router';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import Phone from 'lucide-react-native/icons/phone';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { FeatureCard } from '@/components/ui/FeatureCard';
+import { Glyph } from '@/components/ui/Glyph';
 import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { useSharing } from '@/hooks/useSharing';
 import type { Student } from '@/services/api/generated';
+import { getWhatsAppUrl } from '@/utils/contacts';
 import { formatDate } from '@/utils/dates';
 import { listIdentityLines } from './studentIdentity';
 

@@ -15,18 +15,18 @@ interface ContactRowProps {
   icon: LucideIcon;
   title: string;
   contact: string | null;
-  isVerified: boolean;
+  canVerify: boolean;
   onPress: (() => void) | undefined;
 }
 
-function ContactRow({ icon, contact, isVerified, ...rowProps }: ContactRowProps): ReactNode {
+function ContactRow({ icon, contact, canVerify, ...rowProps }: ContactRowProps): ReactNode {
   return (
     <ListRow
       {...rowProps}
       leading={<IconTile icon={icon} />}
       caption={contact ? formatContact(contact) : 'Not added'}
     >
-      {contact !== null && !isVerified && <Badge label="Not verified" tone="warning" />}
+      {contact !== null && canVerify && <Badge label="Not verified" tone="warning" />}
     </ListRow>
   );
 }
@@ -44,14 +44,14 @@ export function AccountRows({ user, canSendSms }: { user: User; canSendSms: bool
         icon={Mail}
         title="Email address"
         contact={user.email}
-        isVerified={user.isEmailVerified}
+        canVerify={!user.isEmailVerified}
         onPress={() => router.push('/settings/email')}
       />
       <ContactRow
         icon={Smartphone}
         title="Mobile number"
         contact={user.mobile}
-        isVerified={user.isMobileVerified}
+        canVerify={canSendSms && !user.isMobileVerified}
         onPress={canSendSms ? () => router.push('/settings/mobile') : undefined}
       />
     </Section>

@@ -1,12 +1,10 @@
 import { router } from 'expo-router';
-import Ban from 'lucide-react-native/icons/ban';
-import Undo2 from 'lucide-react-native/icons/undo-2';
 import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { QueryList } from '@/components/query/QueryList';
 import { Card } from '@/components/ui/Card';
-import { CounterStrip } from '@/components/ui/CounterStrip';
+import { FeatureCard } from '@/components/ui/FeatureCard';
 import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
@@ -51,13 +49,14 @@ export function CollectionList({ date }: { date: string }): ReactNode {
 function CollectionTotals({ report }: { report: CollectionReport }): ReactNode {
   return (
     <View className="gap-4 px-4 pt-2">
-      <CounterStrip
-        counters={[
-          { icon: Wallet, value: formatRupees(report.collected), label: 'Collected' },
-          { icon: Undo2, value: formatRupees(report.refunded), label: 'Refunded' },
-          { icon: Ban, value: formatRupees(report.voided), label: 'Voided' },
-        ]}
-      />
+      <FeatureCard overline="Collected" icon={Wallet}>
+        <Text variant="displaySmall" color="brandText">
+          {formatRupees(report.collected)}
+        </Text>
+        <Text variant="bodySmall" color="brandTextSecondary">
+          {formatRupees(report.refunded)} refunded · {formatRupees(report.voided)} voided
+        </Text>
+      </FeatureCard>
       <Subtotals title="By method" subtotals={report.byMethod} />
       <Subtotals title="By staff member" subtotals={report.byStaff} />
     </View>

@@ -16,13 +16,16 @@ import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import type { SignInFlow } from '@/hooks/account/useSignInFlow';
 import { useApiForm, type ApiForm } from '@/hooks/useApiForm';
-import { optionalTextSchema } from '@/utils/fieldSchemas';
+import { createRequiredSchema, optionalTextSchema } from '@/utils/fieldSchemas';
 
 const schema = personalDetailsSchema.extend({
   mobile: z.string(),
   referralCode: optionalTextSchema,
   acceptsPrivacyNotice: z.boolean().refine(Boolean, 'Accept the privacy notice to continue'),
   acceptsOffers: z.boolean(),
+});
+const emailSignUpSchema = schema.extend({
+  mobile: createRequiredSchema('Enter your mobile number'),
 });
 
 type SignUpForm = ApiForm<z.input<typeof schema>, z.output<typeof schema>>;
@@ -33,7 +36,7 @@ function isEmailSignUp(flow: SignInFlow): boolean {
 
 export function useSignUpForm(flow: SignInFlow): SignUpForm {
   return useApiForm({
-    schema,
+    schema: isEmailSignUp(flow) ? emailSignUpSchema : schema,
     defaultValues: {
       fullName: '',
       dob: '',
@@ -57,7 +60,10 @@ export function SignUpStep({ flow, form }: { flow: SignInFlow; form: SignUpForm 
   return (
     <FormBody form={form} submitLabel="Create account" busyLabel="Creating">
       <View className="gap-2">
-        <Text>{flow.contact} is new to us. Have you signed up before in another way?</Text>
+        <Text>
+          There is no account for {flow.contact} yet. If you have one under another email or mobile
+          number, link the two.
+        </Text>
         <Button
           label="Link to my existing account"
           variant="secondary"
