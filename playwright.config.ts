@@ -22,5 +22,7 @@ export default defineConfig({
   webServer: {
     command: `npx sirv dev/preview/dist --single --quiet --port ${previewPort}`,
     port: previewPort,
+    // The configurations that extend this one are in other directories.
+    cwd: __dirname,
   },
 });

@@ -1,4 +1,4 @@
-import { getLabel, getText, pressButton } from './support/actions';
+import { chooseCsvFile, chooseFile, getLabel, getText, pressButton } from './support/actions';
 import { expect, test } from './support/fixtures';
 
 test('acceptance check 11: a batch notification reaches a follower and opens Course detail', async ({
@@ -46,11 +46,7 @@ test('a published post shows its image, and its scripts stay inert text', async 
   await getLabel(adminPage, 'Text').fill(
     '<script>alert(1)</script>\n\n[Timetable](javascript:alert(1))',
   );
-  const [chooser] = await Promise.all([
-    adminPage.waitForEvent('filechooser'),
-    pressButton(adminPage, 'Choose image'),
-  ]);
-  await chooser.setFiles('assets/icon.png');
+  await chooseFile(adminPage, 'Choose image', 'assets/icon.png');
   await pressButton(adminPage, 'Save post');
   await getText(adminPage, 'Post saved').waitFor();
 
@@ -66,12 +62,10 @@ test('an admin imports batches from a CSV file', async ({ server, openApp }) => 
   const { courseId, courseCode } = await server.createBatch();
   const page = await openApp('/admin/import', await server.createUser({ role: 'admin' }));
   await page.getByRole('tab', { name: 'Batches' }).click();
-  const [chooser] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    pressButton(page, 'Choose a file'),
+  await chooseCsvFile(page, 'Choose a file', [
+    'Course code;Start date;End date;Fee;Seats',
+    `${courseCode};05/03/2090;9-Mar-90;₹1,25,000;12`,
   ]);
-  const content = `Course code;Start date;End date;Fee;Seats\n${courseCode};05/03/2090;9-Mar-90;₹1,25,000;12`;
-  await chooser.setFiles({ name: 'march.csv', mimeType: 'text/csv', buffer: Buffer.from(content) });
   await expect(getText(page, /^5 Mar 2090 to 9 Mar 2090/)).toBeVisible();
 
   await pressButton(page, 'Import 1 row');

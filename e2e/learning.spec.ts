@@ -1,4 +1,6 @@
 import {
+  chooseCsvFile,
+  chooseFile,
   getButton,
   getLabel,
   getText,
@@ -58,14 +60,6 @@ async function answerAndSubmit(page, optionLabels) {
   await pressButton(page, 'Yes, submit');
 }
 
-async function chooseFile(page, buttonName, file) {
-  const [chooser] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    pressButton(page, buttonName),
-  ]);
-  await chooser.setFiles(file);
-}
-
 async function openImporter(page) {
   await getLabel(page, 'Title').fill('Lights');
   await pressButton(page, 'Next: questions');
@@ -116,8 +110,10 @@ test('faculty import a CSV file, and regrade after correcting its key', async ({
   await pressButton(page, 'New test');
   await pickDate(page, 'Closes date', await server.getDateAfter(2));
   await openImporter(page);
-  const buffer = Buffer.from('Question;Option A;Option B;Answer\r\nPort light?;Red;Green;B\r\n');
-  await chooseFile(page, 'Choose a file', { name: 'lights.csv', mimeType: 'text/csv', buffer });
+  await chooseCsvFile(page, 'Choose a file', [
+    'Question;Option A;Option B;Answer',
+    'Port light?;Red;Green;B',
+  ]);
   await pressButton(page, 'Add 1 question');
   await pressButton(page, 'Schedule test');
   await getText(page, 'Test saved').waitFor();

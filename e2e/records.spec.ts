@@ -1,4 +1,5 @@
 import {
+  chooseFile,
   enterCode,
   getButton,
   getLabel,
@@ -12,12 +13,8 @@ function buildPdf(byteCount = 1000) {
   return Buffer.from(`${'%PDF-1.4\n'.padEnd(byteCount - 5)}%%EOF`);
 }
 
-async function choosePdf(page, buttonName, buffer = buildPdf()) {
-  const [chooser] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    pressButton(page, buttonName),
-  ]);
-  await chooser.setFiles({ name: 'scan.pdf', mimeType: 'application/pdf', buffer });
+function choosePdf(page, buttonName, buffer = buildPdf()) {
+  return chooseFile(page, buttonName, { name: 'scan.pdf', mimeType: 'application/pdf', buffer });
 }
 
 async function issueCertificate(adminPage) {
@@ -74,6 +71,25 @@ test('acceptance check 7: a rejected document shows its reason and can be replac
   await expect(getText(page, 'Rejected')).toBeHidden();
   await choosePdf(page, 'Choose a file');
   await expect(getText(page, 'Pending')).toBeVisible();
+});
+
+test('a photographed document zooms with two fingers', async ({ server, openApp }) => {
+  const page = await openApp('/documents/passport', await server.createUser(), { hasTouch: true });
+  await chooseFile(page, 'Choose a file', 'assets/icon.png');
+  await pressButton(page, /^Photo/);
+  const image = page.getByRole('img', { name: 'Uploaded document' });
+  const getWidth = async () => (await image.boundingBox()).width;
+  await expect.poll(getWidth).toBeCloseTo(390);
+
+  const session = await page.context().newCDPSession(page);
+  await session.send('Input.synthesizePinchGesture', {
+    x: 195,
+    y: 450,
+    scaleFactor: 3,
+    gestureSourceType: 'touch',
+  });
+
+  await expect.poll(getWidth).toBeGreaterThan(600);
 });
 
 test('a student cancels an upload that is under way', async ({ server, openApp }) => {

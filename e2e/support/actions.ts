@@ -23,6 +23,19 @@ export async function pickDate(page, label, value) {
   await pressButton(page, 'Done');
 }
 
+export async function chooseFile(page, buttonName, file) {
+  const [chooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    pressButton(page, buttonName),
+  ]);
+  await chooser.setFiles(file);
+}
+
+export function chooseCsvFile(page, buttonName, lines) {
+  const buffer = Buffer.from(lines.join('\r\n'));
+  return chooseFile(page, buttonName, { name: 'import.csv', mimeType: 'text/csv', buffer });
+}
+
 /** Presses the app's button `name`, then `outcome` (Pay, Fail or Cancel) on the gateway's page. */
 export async function payAtGateway(page, name, outcome = 'Pay') {
   const [gatewayPage] = await Promise.all([
@@ -38,6 +51,10 @@ export async function payAtGateway(page, name, outcome = 'Pay') {
 export async function enterCode(page, server, contact) {
   await page.getByRole('textbox', { name: /^Email/ }).fill(contact);
   await pressButton(page, 'Send code');
+  await typeCode(page, server, contact);
+}
+
+export async function typeCode(page, server, contact) {
   await getLabel(page, 'Six-digit code').waitFor();
   const [message] = await server.listMessages(contact);
   await getLabel(page, 'Six-digit code').fill(message.body.match(/\d{6}/)[0]);

@@ -101,9 +101,9 @@ export class TestServer {
     });
   }
 
-  completeOrder(payment) {
+  completeOrder(payment, outcome = 'success') {
     return this.sendRequest(`POST /dev/gateway/orders/${payment.gatewayRef}`, {
-      body: { outcome: 'success' },
+      body: { outcome },
     });
   }
 
