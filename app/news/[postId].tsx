@@ -5,13 +5,10 @@ import { ScrollBody } from '@/components/navigation/ScrollBody';
 import { PostArticle } from '@/components/news/PostArticle';
 import { QueryView } from '@/components/query/QueryView';
 import { usePost } from '@/hooks/news/usePosts';
-import { useInstitute } from '@/hooks/useInstitute';
 
 export default function PostScreen(): ReactNode {
   const { postId } = useLocalSearchParams<{ postId: string }>();
   const query = usePost(postId);
-  // Loads the contact numbers alongside the post instead of after it.
-  useInstitute();
   return (
     <FlowScreen overline="Institute" title="News">
       <QueryView query={query}>

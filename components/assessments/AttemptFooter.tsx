@@ -28,35 +28,35 @@ export function AttemptFooter({ attempt }: { attempt: ActiveAttempt }): ReactNod
   return (
     <>
       <Footer>
-        <View className="flex-row gap-3">
+        <View className="flex-row flex-wrap gap-3">
           <Button
             label="Previous"
             variant="secondary"
-            className="flex-1"
+            className="min-w-[45%] grow"
             isDisabled={position === 0}
             onPress={() => showQuestion(position - 1)}
           />
           <Button
             label="Next"
-            className="flex-1"
+            className="min-w-[45%] grow"
             isDisabled={isLastQuestion}
             onPress={() => showQuestion(position + 1)}
           />
         </View>
-        <View className="flex-row gap-3">
+        <View className="flex-row flex-wrap gap-3">
           <Button
             label="Questions"
             icon={LayoutGrid}
             variant="plain"
             isCompact
-            className="flex-1"
+            className="min-w-[45%] grow"
             onPress={() => setOverlay('navigator')}
           />
           <Button
             label="Submit"
             variant={isLastQuestion ? 'main' : 'plain'}
             isCompact
-            className="flex-1"
+            className="min-w-[45%] grow"
             onPress={() => setOverlay('confirmation')}
           />
         </View>

@@ -3,11 +3,11 @@ import type { LucideIcon } from 'lucide-react-native';
 import BookMarked from 'lucide-react-native/icons/book-marked';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import FileText from 'lucide-react-native/icons/file-text';
-import Flame from 'lucide-react-native/icons/flame';
 import Fuel from 'lucide-react-native/icons/fuel';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import Radar from 'lucide-react-native/icons/radar';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import ShipWheel from 'lucide-react-native/icons/ship-wheel';
 import UserCheck from 'lucide-react-native/icons/user-check';
 import type { ReactNode } from 'react';
@@ -24,7 +24,7 @@ import { formatCount } from '@/utils/text';
 
 const CATEGORY_ICONS: Record<CourseCategory, LucideIcon> = {
   basic: LifeBuoy,
-  advanced: Flame,
+  advanced: ShieldCheck,
   tanker: Fuel,
   simulator: Radar,
   competency: ShipWheel,

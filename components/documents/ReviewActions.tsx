@@ -22,17 +22,17 @@ export function ReviewActions({ documentId }: { documentId: string }): ReactNode
   return (
     <>
       <ErrorNotice error={approval.error} />
-      <View className="flex-row gap-2">
+      <View className="flex-row flex-wrap gap-2">
         <Button
           label="Reject"
           variant="destructive"
-          className="flex-1"
+          className="min-w-[45%] grow"
           isDisabled={!isOnline || approval.isPending}
           onPress={() => setIsRejecting(true)}
         />
         <Button
           label="Approve"
-          className="flex-1"
+          className="min-w-[45%] grow"
           isDisabled={!isOnline}
           isBusy={approval.isPending}
           onPress={() =>

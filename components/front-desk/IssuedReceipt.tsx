@@ -37,15 +37,21 @@ export function IssuedReceipt({ payment }: { payment: PaymentResult }): ReactNod
           isBusy={share.isPending}
           onPress={() => share.mutate(getReceiptFile(payment))}
         />
-        <View className="flex-row gap-2">
+        <View className="flex-row flex-wrap gap-2">
           <Button
             label="View receipt"
             variant="secondary"
             isCompact
-            className="flex-1"
+            className="min-w-[45%] grow"
             onPress={() => openReceipt(payment)}
           />
-          <Button label="Done" variant="secondary" isCompact className="flex-1" onPress={goBack} />
+          <Button
+            label="Done"
+            variant="secondary"
+            isCompact
+            className="min-w-[45%] grow"
+            onPress={goBack}
+          />
         </View>
       </Footer>
     </>

@@ -14,14 +14,14 @@ export function ContactButtons(): ReactNode {
     return null;
   }
   return (
-    <View className="flex-row gap-2">
+    <View className="flex-row flex-wrap gap-2">
       {whatsapp ? (
         <Button
           label="WhatsApp"
           icon={MessageCircle}
           variant="primary"
           isCompact
-          className="flex-1"
+          className="min-w-[45%] grow"
           onPress={() => void openUrl(getWhatsAppUrl(whatsapp))}
         />
       ) : null}
@@ -31,7 +31,7 @@ export function ContactButtons(): ReactNode {
           icon={Phone}
           variant="secondary"
           isCompact
-          className="flex-1"
+          className="min-w-[45%] grow"
           onPress={() => void openUrl(`tel:${phone}`)}
         />
       ) : null}

@@ -37,7 +37,7 @@ export function ContactStep({ flow }: { flow: SignInFlow }): ReactNode {
         control={form.control}
         name="contact"
         label={sms ? 'Email or mobile number' : 'Email address'}
-        hint="New here? The same code signs you up. Email works at sea."
+        hint={`New here? The same code signs you up.${sms ? ' Email also works at sea.' : ''}`}
         inputMode="email"
         autoComplete="email"
         autoCapitalize="none"

@@ -11,8 +11,10 @@ function listOverflowingTexts() {
     (getComputedStyle(element).overflowX === 'auto' || isInScroller(element.parentElement));
   return [...document.querySelectorAll('[dir="auto"], input, select, [role="button"]')]
     .filter((element) => {
-      const { left, right } = element.getBoundingClientRect();
-      return (left < -1 || right > innerWidth + 1) && !isInScroller(element);
+      const { left, right, width } = element.getBoundingClientRect();
+      const parentWidth = element.parentElement.getBoundingClientRect().width;
+      const isOverflowing = left < -1 || right > innerWidth + 1 || width > parentWidth + 1;
+      return isOverflowing && !isInScroller(element);
     })
     .map((element) => `overflow: ${element.textContent}`);
 }
