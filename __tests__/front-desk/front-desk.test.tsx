@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { pickDate, pressButton, pressControl, typeText } from '@/dev/testing/actions';
 import { backend } from '@/dev/testing/backend';
-import { buildQuote } from '@/dev/testing/fixtures/booking';
+import { buildEnrolment, buildQuote } from '@/dev/testing/fixtures/booking';
 import { buildStudent, buildStudentRecord } from '@/dev/testing/fixtures/frontDesk';
 import { buildPage } from '@/dev/testing/fixtures/page';
 import { buildIssuedCertificate } from '@/dev/testing/fixtures/records';
@@ -89,6 +89,15 @@ it("marks a certificate collected from the student's page", async () => {
   await pressButton('Save status');
 
   expect(backend.getRequests('changeCertificateStatus')[0].body).toEqual({ status: 'collected' });
+});
+
+it('offers no cancellation once the certificate is issued', async () => {
+  await openAsAdmin('/admin/students/user-1', {
+    enrolments: [buildEnrolment({ id: 'certified' }), buildEnrolment({ id: 'uncertified' })],
+    certificates: [buildIssuedCertificate({ enrolmentId: 'certified' })],
+  });
+
+  expect(await screen.findAllByRole('button', { name: 'Cancel booking' })).toHaveLength(1);
 });
 
 it("shows the server's objection to a cancellation policy", async () => {

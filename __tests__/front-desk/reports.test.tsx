@@ -52,12 +52,18 @@ describe("the day's collection", () => {
     const subtotals = [{ label: 'Meera Iyer · Cash', amount: 300_000 }];
     backend.setResponse('getCollectionReport', {
       collected: 300_000,
-      refunded: 0,
+      refunded: 50_000,
       voided: 0,
       byMethod: [],
       byStaff: subtotals,
       lines: [],
     });
+  });
+
+  it('shows refunds and voids apart from the total', async () => {
+    await openAsAdmin('/admin/reports/collection');
+
+    expect(await screen.findByText('₹500 refunded · ₹0 voided')).toBeOnTheScreen();
   });
 
   it('shows what each staff member took', async () => {

@@ -9,8 +9,15 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { ENROLMENT_STATUS_LABELS } from '@/constants/paymentLabels';
-import type { StudentRecord } from '@/services/api/generated';
+import type { Enrolment, StudentRecord } from '@/services/api/generated';
 import { formatRupees } from '@/utils/money';
+
+function canOfficeChange({ id, status }: Enrolment, { certificates }: StudentRecord): boolean {
+  const isCertified = certificates.some(
+    ({ enrolmentId, issuedAt }) => enrolmentId === id && issuedAt !== null,
+  );
+  return status !== 'held' && status !== 'cancelled' && !isCertified;
+}
 
 export function StudentEnrolments({ record }: { record: StudentRecord }): ReactNode {
   if (record.enrolments.length === 0) {
@@ -34,9 +41,7 @@ export function StudentEnrolments({ record }: { record: StudentRecord }): ReactN
         />
       )}
       <RefundNotices refunds={enrolment.refunds} />
-      {enrolment.status !== 'held' && enrolment.status !== 'cancelled' && (
-        <ChangeButtons enrolment={enrolment} isOffice />
-      )}
+      {canOfficeChange(enrolment, record) && <ChangeButtons enrolment={enrolment} isOffice />}
     </Card>
   ));
 }
