@@ -1,4 +1,6 @@
 import {
+  chooseCsvFile,
+  chooseFile,
   getButton,
   getLabel,
   getText,
@@ -58,17 +60,9 @@ async function answerAndSubmit(page, optionLabels) {
   await pressButton(page, 'Yes, submit');
 }
 
-async function chooseFile(page, buttonName, file) {
-  const [chooser] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    pressButton(page, buttonName),
-  ]);
-  await chooser.setFiles(file);
-}
-
 async function openImporter(page) {
   await getLabel(page, 'Title').fill('Lights');
-  await page.getByRole('tab', { name: 'Questions (0)' }).click();
+  await pressButton(page, 'Next: questions');
   await pressButton(page, 'Import');
 }
 
@@ -116,8 +110,10 @@ test('faculty import a CSV file, and regrade after correcting its key', async ({
   await pressButton(page, 'New test');
   await pickDate(page, 'Closes date', await server.getDateAfter(2));
   await openImporter(page);
-  const buffer = Buffer.from('Question;Option A;Option B;Answer\r\nPort light?;Red;Green;B\r\n');
-  await chooseFile(page, 'Choose file', { name: 'lights.csv', mimeType: 'text/csv', buffer });
+  await chooseCsvFile(page, 'Choose a file', [
+    'Question;Option A;Option B;Answer',
+    'Port light?;Red;Green;B',
+  ]);
   await pressButton(page, 'Add 1 question');
   await pressButton(page, 'Schedule test');
   await getText(page, 'Test saved').waitFor();
@@ -144,7 +140,7 @@ test('a PDF that an admin uploads can be read again offline', async ({
   });
   const adminPage = await openApp('/admin/study-items', await server.createUser({ role: 'admin' }));
   await pressButton(adminPage, 'Add a PDF');
-  await chooseFile(adminPage, 'Choose PDF', {
+  await chooseFile(adminPage, 'PDF: Choose', {
     name: 'sample.pdf',
     mimeType: 'application/pdf',
     buffer: await receipt.body(),

@@ -3,14 +3,15 @@ import type { LucideIcon } from 'lucide-react-native';
 import BookMarked from 'lucide-react-native/icons/book-marked';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import FileText from 'lucide-react-native/icons/file-text';
-import Flame from 'lucide-react-native/icons/flame';
 import Fuel from 'lucide-react-native/icons/fuel';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import Radar from 'lucide-react-native/icons/radar';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import ShipWheel from 'lucide-react-native/icons/ship-wheel';
 import UserCheck from 'lucide-react-native/icons/user-check';
 import type { ReactNode } from 'react';
+import { ContactButtons } from '@/components/institute/ContactButtons';
 import { Card } from '@/components/ui/Card';
 import { DetailRow } from '@/components/ui/DetailRow';
 import { FeatureCard } from '@/components/ui/FeatureCard';
@@ -23,7 +24,7 @@ import { formatCount } from '@/utils/text';
 
 const CATEGORY_ICONS: Record<CourseCategory, LucideIcon> = {
   basic: LifeBuoy,
-  advanced: Flame,
+  advanced: ShieldCheck,
   tanker: Fuel,
   simulator: Radar,
   competency: ShipWheel,
@@ -64,6 +65,7 @@ export function CourseFacts({ course }: { course: CourseDetail }): ReactNode {
           />
           <DetailRow icon={BookMarked} label="STCW reference" value={course.stcwReference} />
         </Card>
+        <ContactButtons />
       </Section>
       <RelatedCourses title="Take first" courses={course.prerequisites} />
       <RelatedCourses

@@ -11,7 +11,7 @@ import { DateTile } from '@/components/ui/DateTile';
 import { Footer } from '@/components/ui/Footer';
 import { ListRow } from '@/components/ui/ListRow';
 import { UnderlineTabs } from '@/components/ui/UnderlineTabs';
-import { MANAGED_TEST_LABELS } from '@/constants/learningLabels';
+import { MANAGED_TEST_LABELS } from '@/constants/assessmentLabels';
 import type { FacultyBatchDetail, ManagedTestSummary } from '@/services/api/generated';
 import { splitInstant } from '@/utils/dates';
 import { toOptions } from '@/utils/options';
@@ -75,7 +75,11 @@ function ManagedTestRow({ test }: { test: ManagedTestSummary }): ReactNode {
       leading={<DateTile date={splitInstant(test.opensAt).date} />}
       title={test.title}
       caption={`${formatCount(test.questionCount, 'question')} · ${formatCount(test.attemptCount, 'attempt')}`}
-      onPress={() => router.push(`/faculty/tests/${test.id}/${hasOpened ? 'results' : 'edit'}`)}
+      onPress={() =>
+        router.push(
+          hasOpened ? `/faculty/tests/${test.id}/results` : `/faculty/tests/${test.id}/edit`,
+        )
+      }
     >
       <Badge {...MANAGED_TEST_LABELS[test.state]} />
     </ListRow>

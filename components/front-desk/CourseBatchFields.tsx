@@ -1,9 +1,13 @@
 import { useEffect, type ReactNode } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { BatchField } from '@/components/catalogue/BatchField';
+import { toCourseOptions } from '@/components/catalogue/courseOptions';
 import { SelectField } from '@/components/form/SelectField';
 import { QueryView } from '@/components/query/QueryView';
-import { useCourse, useCourses } from '@/hooks/catalogue/useCourses';
+import { useManagedBatches } from '@/hooks/admin/useManagedCatalogue';
+import { useCourses } from '@/hooks/catalogue/useCourses';
+import type { Batch } from '@/services/api/generated';
+import { getToday } from '@/utils/dates';
 
 interface CourseBatchInput {
   courseId: string;
@@ -28,9 +32,7 @@ export function CourseBatchFields(): ReactNode {
             name="courseId"
             label="Course"
             emptyLabel="Choose a course"
-            options={courses
-              .map((course) => ({ value: course.id, label: `${course.code}: ${course.name}` }))
-              .sort((left, right) => left.label.localeCompare(right.label))}
+            options={toCourseOptions(courses)}
           />
         )}
       </QueryView>
@@ -39,12 +41,23 @@ export function CourseBatchFields(): ReactNode {
   );
 }
 
+function isBookableAtOffice({ status, endDate }: Batch): boolean {
+  return status !== 'cancelled' && status !== 'completed' && endDate >= getToday();
+}
+
 function BatchChoice({ courseId }: { courseId: string }): ReactNode {
   const { control } = useFormContext<CourseBatchInput>();
+  // The latest start date comes first.
+  const query = useManagedBatches({ courseId, limit: 200 });
   return (
-    <QueryView query={useCourse(courseId)}>
-      {(course) => (
-        <BatchField control={control} name="batchId" label="Batch" batches={course.batches} />
+    <QueryView query={query}>
+      {(batches) => (
+        <BatchField
+          control={control}
+          name="batchId"
+          label="Batch"
+          batches={batches.filter(isBookableAtOffice).reverse()}
+        />
       )}
     </QueryView>
   );

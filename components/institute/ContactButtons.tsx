@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { useInstitute } from '@/hooks/useInstitute';
 import { useSharing } from '@/hooks/useSharing';
+import { getWhatsAppUrl } from '@/utils/contacts';
 
 export function ContactButtons(): ReactNode {
   const { phone, whatsapp } = useInstitute().data ?? {};
@@ -13,15 +14,15 @@ export function ContactButtons(): ReactNode {
     return null;
   }
   return (
-    <View className="flex-row gap-2">
+    <View className="flex-row flex-wrap gap-2">
       {whatsapp ? (
         <Button
           label="WhatsApp"
           icon={MessageCircle}
           variant="primary"
           isCompact
-          className="flex-1"
-          onPress={() => void openUrl(`https://wa.me/${whatsapp.replace('+', '')}`)}
+          className="min-w-[45%] grow"
+          onPress={() => void openUrl(getWhatsAppUrl(whatsapp))}
         />
       ) : null}
       {phone ? (
@@ -30,7 +31,7 @@ export function ContactButtons(): ReactNode {
           icon={Phone}
           variant="secondary"
           isCompact
-          className="flex-1"
+          className="min-w-[45%] grow"
           onPress={() => void openUrl(`tel:${phone}`)}
         />
       ) : null}

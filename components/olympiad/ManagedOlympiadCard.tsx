@@ -6,7 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { ValueRow } from '@/components/ui/ValueRow';
-import { OLYMPIAD_PHASE_LABELS } from '@/constants/learningLabels';
+import { OLYMPIAD_PHASE_LABELS } from '@/constants/assessmentLabels';
 import type { ManagedOlympiad } from '@/services/api/generated';
 import { formatInstantDate } from '@/utils/dates';
 import { formatNumber, formatRupees } from '@/utils/money';
@@ -27,7 +27,7 @@ export function ManagedOlympiadCard({ olympiad }: { olympiad: ManagedOlympiad })
         {edition}
       </Text>
       <ValueRow label="Entrants" value={formatNumber(olympiad.entryCount)} />
-      <ValueRow label="Fee" value={formatRupees(olympiad.fee)} />
+      <ValueRow label="Fee" value={olympiad.fee === 0 ? 'Free' : formatRupees(olympiad.fee)} />
       <ValueRow label="Test" value={test ? formatInstantDate(test.opensAt) : 'Not scheduled'} />
       <View className="flex-row flex-wrap gap-2 pt-2">
         {links.map(({ label, href }) => (

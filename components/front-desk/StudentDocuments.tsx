@@ -1,10 +1,9 @@
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
-import { BatchSummaryRow } from '@/components/catalogue/BatchSummaryRow';
+import { type ReactNode } from 'react';
 import { Badge } from '@/components/ui/Badge';
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
-import { CERTIFICATE_STATUS_LABELS, DOCUMENT_STATUS_LABELS } from '@/constants/recordLabels';
+import { DOCUMENT_STATUS_LABELS } from '@/constants/documentLabels';
 import type { StudentRecord } from '@/services/api/generated';
 import { formatInstantDate } from '@/utils/dates';
 
@@ -30,19 +29,4 @@ export function StudentDocuments({ record }: { record: StudentRecord }): ReactNo
       ))
     ),
   );
-}
-
-export function StudentCertificates({ record }: { record: StudentRecord }): ReactNode {
-  if (record.certificates.length === 0) {
-    return <Text variant="bodySmall">No certificates yet.</Text>;
-  }
-  return record.certificates.map((certificate) => (
-    <BatchSummaryRow
-      key={certificate.enrolmentId}
-      batch={certificate}
-      onPress={() => router.push(`/admin/certificates/${certificate.batchId}`)}
-    >
-      <Badge {...CERTIFICATE_STATUS_LABELS[certificate.status]} />
-    </BatchSummaryRow>
-  ));
 }

@@ -12,19 +12,21 @@ import { MAX_QUESTION_COUNT } from '@/utils/questions';
 import { formatCount } from '@/utils/text';
 import { QuestionList } from '../QuestionList';
 
-interface ImportPreviewProps {
+interface QuestionImportPreviewProps {
   preview: QuestionImport;
   existingCount: number;
   onAdd: () => void;
+  onReplace: () => void;
   onBack: () => void;
 }
 
-export function ImportPreview({
+export function QuestionImportPreview({
   preview: { questions, errors },
   existingCount,
   onAdd,
+  onReplace,
   onBack,
-}: ImportPreviewProps): ReactNode {
+}: QuestionImportPreviewProps): ReactNode {
   const hasErrors = errors.length > 0;
   const [section, setSection] = useState<'errors' | 'questions'>(
     hasErrors ? 'errors' : 'questions',
@@ -78,7 +80,15 @@ export function ImportPreview({
           isDisabled={isOverLimit || questions.length === 0}
           onPress={onAdd}
         />
-        <Button label="Change file or text" variant="secondary" isCompact onPress={onBack} />
+        {existingCount > 0 && questions.length > 0 && (
+          <Button
+            label={`Replace the test’s ${formatCount(existingCount, 'question')}`}
+            variant="secondary"
+            isCompact
+            onPress={onReplace}
+          />
+        )}
+        <Button label="Change file or text" variant="plain" isCompact onPress={onBack} />
       </Footer>
     </>
   );
