@@ -25,6 +25,11 @@ export async function recoverAbandonedJobs({ database }: DatabaseScope): Promise
   `.execute(database);
 }
 
+/** A job that `poolId` is still running then runs twice, which every task allows. */
+export async function unlockPoolJobs({ database }: DatabaseScope, poolId: string): Promise<void> {
+  await sql`select graphile_worker.force_unlock_workers(${[poolId]})`.execute(database);
+}
+
 /** A sweep that has used its one attempt is never retried, because the next minute repeats it. */
 export async function deleteFailedSweeps({ database }: DatabaseScope): Promise<void> {
   await sql`

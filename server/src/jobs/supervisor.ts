@@ -7,14 +7,16 @@ import {
   HEARTBEAT_INTERVAL_MS,
   recordHeartbeat,
   recoverAbandonedJobs,
+  unlockPoolJobs,
 } from './heartbeat.ts';
 import { startJobRunner } from './runner.ts';
 
 /** Keeps a job runner alive. A runner stops itself when an outage loses a job's outcome. */
 export class JobSupervisor {
-  private readonly events: WorkerEvents = new EventEmitter();
+  readonly events: WorkerEvents = new EventEmitter();
   private runner: Runner | undefined;
   private poolId = '';
+  private hasFailedFetch = false;
   private isStopped = false;
 
   constructor(
@@ -22,6 +24,7 @@ export class JobSupervisor {
     private readonly intervalMs = HEARTBEAT_INTERVAL_MS,
   ) {
     this.events.on('pool:create', ({ workerPool }) => (this.poolId = workerPool.id));
+    this.events.on('worker:getJob:error', () => (this.hasFailedFetch = true));
     this.events.on('stop', () => {
       context.logger.info('The job runner stopped');
       this.runner = undefined;
@@ -53,6 +56,11 @@ export class JobSupervisor {
   private async runCycle(): Promise<void> {
     this.runner ??= await startJobRunner(this.context, this.events);
     await recordHeartbeat(this.context, this.poolId);
+    // A fetch whose response was lost has locked a job that no worker received.
+    if (this.hasFailedFetch) {
+      await unlockPoolJobs(this.context, this.poolId);
+      this.hasFailedFetch = false;
+    }
     await recoverAbandonedJobs(this.context);
     await deleteFailedSweeps(this.context);
   }

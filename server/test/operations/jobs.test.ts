@@ -1,3 +1,4 @@
+import { once } from 'node:events';
 import { expect, it, onTestFinished, vi } from 'vitest';
 import {
   recordHeartbeat,
@@ -35,6 +36,7 @@ async function startSupervisor(supervisedContext, remove) {
   const supervisor = new JobSupervisor({ ...supervisedContext, fileStorage: { remove } }, 50);
   await supervisor.start();
   onTestFinished(() => supervisor.stop());
+  return supervisor;
 }
 
 it('runs the job of a crashed process', async () => {
@@ -62,6 +64,21 @@ it('keeps the lock of a long job whose pool has a heartbeat', async () => {
   await recoverAbandonedJobs(context);
 
   expect(await listJobs()).toEqual([{ locked_by: 'live-pool' }]);
+});
+
+it('runs a job whose fetch was lost in a database outage', async () => {
+  const server = await createProxiedServer();
+  const remove = vi.fn();
+  await addRemovalJob('fetched');
+  await updateJobs("attempts = 1, locked_by = 'new-pool', locked_at = now()");
+  const supervisor = await startSupervisor(server.context, remove);
+  await updateJobs('locked_by = (select pool_id from job_runners)');
+  server.proxy.stop();
+  await once(supervisor.events, 'worker:getJob:error');
+
+  await server.proxy.resume();
+
+  await expect.poll(() => remove.mock.calls, POLL_OPTIONS).toContainEqual(['fetched']);
 });
 
 it.each([
