@@ -11,6 +11,8 @@ import { normalizeImage } from './normalize-image.ts';
 
 const PDF_TRAILER_SEARCH_BYTES = 4096;
 
+export const STORED_FILE_LIMIT = { maxMegabytes: 10 };
+
 export const ACCEPTED_FILES = {
   pdf: { mediaTypes: [PDF_MEDIA_TYPE], description: 'a PDF file' },
   image: { mediaTypes: ['image/jpeg', 'image/png'], description: 'a JPEG or PNG image' },

@@ -1,11 +1,10 @@
 import type { BatchStatus } from '../../database/generated/tables.ts';
 import type { DatabaseScope } from '../../database/transaction.ts';
+import { FINAL_BATCH_STATUSES } from '../catalogue/batches.ts';
 
 import { getToday } from '../../formats/calendar.ts';
 import type { Batch } from '../catalogue/batches.ts';
 import type { BatchAction } from './schemas.ts';
-
-export const FINAL_BATCH_STATUSES: BatchStatus[] = ['completed', 'cancelled'];
 
 /** The status of a batch that is taking bookings. */
 export function deriveBookingStatus(

@@ -3,9 +3,10 @@ import type { DatabaseScope } from '../../database/transaction.ts';
 import { NotFoundError } from '../../errors.ts';
 import { getToday } from '../../formats/calendar.ts';
 import { selectLiveBatches, toBatchView } from '../catalogue/batch-views.ts';
+import { FINAL_BATCH_STATUSES } from '../catalogue/batches.ts';
 import type { BatchView } from '../catalogue/schemas.ts';
 import { listBatchFaculty } from './batch-faculty.ts';
-import { FINAL_BATCH_STATUSES, listAllowedActions } from './batch-state.ts';
+import { listAllowedActions } from './batch-state.ts';
 import type { BatchFilter, ManagedBatch } from './schemas.ts';
 
 /** Upcoming batches are listed soonest first, and all others latest first. */

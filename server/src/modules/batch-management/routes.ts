@@ -1,15 +1,13 @@
 import { z } from 'zod';
 import { runInTransaction } from '../../database/transaction.ts';
 import { defineRoute } from '../../http/route.ts';
-import { createPageSchema, idSchema } from '../../http/schemas.ts';
-import { batchInputSchema, batchSchema } from '../catalogue/schemas.ts';
+import { createPageSchema } from '../../http/schemas.ts';
+import { batchInputSchema, batchParamsSchema, batchSchema } from '../catalogue/schemas.ts';
 import { changeBatchStatus } from './change-batch-status.ts';
 import { createBatch } from './create-batch.ts';
 import { getManagedBatch, listManagedBatches } from './managed-batches.ts';
 import { batchActionSchema, batchFilterSchema, managedBatchSchema } from './schemas.ts';
 import { updateBatch } from './update-batch.ts';
-
-const batchParamsSchema = z.object({ batchId: idSchema });
 
 export const batchManagementRoutes = [
   defineRoute(

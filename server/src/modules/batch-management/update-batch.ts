@@ -7,13 +7,19 @@ import { BusinessRuleError, FieldRuleError } from '../../errors.ts';
 import { formatDateRange } from '../../formats/calendar.ts';
 import { formatRupees } from '../../formats/money.ts';
 import { recordAuditEvent } from '../audit/record-audit-event.ts';
-import { formatBatchName, getBatch, lockBatch, type Batch } from '../catalogue/batches.ts';
+import {
+  FINAL_BATCH_STATUSES,
+  formatBatchName,
+  getBatch,
+  lockBatch,
+  type Batch,
+} from '../catalogue/batches.ts';
 import type { BatchInput } from '../catalogue/schemas.ts';
 import { expireHolds } from '../enrolments/release-holds.ts';
+import { offerFreeSeats } from '../enrolments/seats.ts';
 import { notifyUsers } from '../notifications/create-notification.ts';
 import { replaceBatchFaculty } from './batch-faculty.ts';
-import { deriveBookingStatus, FINAL_BATCH_STATUSES } from './batch-state.ts';
-import { offerFreeSeats } from '../enrolments/seats.ts';
+import { deriveBookingStatus } from './batch-state.ts';
 
 type FieldFormatters = Record<string, (batch: Batch) => string>;
 

@@ -5,7 +5,12 @@ import {
 } from '../../database/transaction.ts';
 import { BusinessRuleError } from '../../errors.ts';
 import { recordAuditEvent } from '../audit/record-audit-event.ts';
-import { formatBatchName, lockBatch, type Batch } from '../catalogue/batches.ts';
+import {
+  FINAL_BATCH_STATUSES,
+  formatBatchName,
+  lockBatch,
+  type Batch,
+} from '../catalogue/batches.ts';
 import type { Enrolment } from '../enrolments/enrolments.ts';
 import { cancelHolds } from '../enrolments/release-holds.ts';
 import { closeWaitlistEntry } from '../enrolments/waitlist-changes.ts';
@@ -19,7 +24,7 @@ export async function cancelBatch(
 ): Promise<void> {
   const holds = await runInTransaction(scope, async (transaction) => {
     const batch = await lockBatch(transaction, batchId);
-    if (batch.status === 'completed' || batch.status === 'cancelled') {
+    if (FINAL_BATCH_STATUSES.includes(batch.status)) {
       throw new BusinessRuleError('batch_ended', `This batch is already ${batch.status}`);
     }
     await transaction.database

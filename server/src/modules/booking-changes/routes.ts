@@ -1,7 +1,6 @@
-import { z } from 'zod';
 import { runIdempotently } from '../../database/idempotency.ts';
 import { defineRoute } from '../../http/route.ts';
-import { idSchema } from '../../http/schemas.ts';
+import { batchParamsSchema } from '../catalogue/schemas.ts';
 import { freeExpiredSeats } from '../enrolments/release-holds.ts';
 import { enrolmentParamsSchema } from '../enrolments/schemas.ts';
 import {
@@ -84,7 +83,7 @@ export const bookingChangeRoutes = [
       path: '/admin/batches/{batchId}/cancellation',
       operationId: 'cancelBatch',
       access: 'admin',
-      params: z.object({ batchId: idSchema }),
+      params: batchParamsSchema,
     },
     ({ context, user, params }) => cancelBatch(context, user.id, params.batchId),
   ),

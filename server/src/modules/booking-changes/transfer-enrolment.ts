@@ -16,6 +16,7 @@ import { buildEnrolmentView } from '../enrolments/enrolment-views.ts';
 import { findActiveEnrolment, updateEnrolment } from '../enrolments/enrolments.ts';
 import { claimSeat, OFFICE_BOOKABLE_STATUSES, releaseSeat } from '../enrolments/seats.ts';
 import { notifyUser } from '../notifications/create-notification.ts';
+import { assertPriceUnchanged } from '../payments/expected-price.ts';
 import { listWaitlistEntries } from '../waitlist/waitlist-views.ts';
 import {
   getChangeTerms,
@@ -88,12 +89,7 @@ export async function transferEnrolment(
 
   const transferCharge = request.waiverReason ? 0 : terms.transferCharge;
   const addedFee = transferCharge + calculateFeeIncrease(terms, target);
-  if (addedFee !== request.expectedAddedFee) {
-    throw new BusinessRuleError(
-      'price_changed',
-      `This transfer now costs ${formatRupees(addedFee)}. Check it and confirm again.`,
-    );
-  }
+  assertPriceUnchanged(addedFee, request.expectedAddedFee);
   const transferred = await updateEnrolment(transaction, enrolment.id, {
     batchId: target.id,
     grossFee: enrolment.grossFee + addedFee,

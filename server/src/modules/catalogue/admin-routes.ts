@@ -1,12 +1,12 @@
 import { z } from 'zod';
 import { toSinglePage } from '../../database/paging.ts';
 import { defineRoute } from '../../http/route.ts';
-import { createPageSchema, idSchema } from '../../http/schemas.ts';
+import { createPageSchema } from '../../http/schemas.ts';
 import { courseInputSchema } from './course-input.ts';
 import { listManagedCourses } from './courses.ts';
 import { STANDARD_DOCUMENT_TYPES } from './document-types.ts';
 import { saveCourse } from './edit-courses.ts';
-import { managedCourseSchema } from './schemas.ts';
+import { courseParamsSchema, managedCourseSchema } from './schemas.ts';
 
 export const catalogueAdminRoutes = [
   defineRoute(
@@ -38,7 +38,7 @@ export const catalogueAdminRoutes = [
       path: '/admin/courses/{courseId}',
       operationId: 'updateCourse',
       access: 'admin',
-      params: z.object({ courseId: idSchema }),
+      params: courseParamsSchema,
       body: courseInputSchema,
       response: managedCourseSchema,
     },

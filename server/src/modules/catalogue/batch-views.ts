@@ -3,7 +3,7 @@ import type { BatchStatus, DB } from '../../database/generated/tables.ts';
 import type { DatabaseScope } from '../../database/transaction.ts';
 import { NotFoundError } from '../../errors.ts';
 import { calculateDiscount } from '../users/member-discount.ts';
-import { isOpenForBooking, selectBatches, type Batch } from './batches.ts';
+import { FINAL_BATCH_STATUSES, isOpenForBooking, selectBatches, type Batch } from './batches.ts';
 import type { BatchView } from './schemas.ts';
 
 export type LiveBatch = Batch & { lapsedSeatCount: number };
@@ -52,7 +52,7 @@ export function toBatchView(
 }
 
 function deriveStatus(scope: DatabaseScope, batch: Batch, seatsLeft: number): BatchStatus {
-  if (batch.status === 'completed' || batch.status === 'cancelled') {
+  if (FINAL_BATCH_STATUSES.includes(batch.status)) {
     return batch.status;
   }
   if (!isOpenForBooking(scope, batch)) {

@@ -1,8 +1,10 @@
 import type { Selectable, SelectQueryBuilder } from 'kysely';
-import type { Batches, DB } from '../../database/generated/tables.ts';
+import type { Batches, BatchStatus, DB } from '../../database/generated/tables.ts';
 import type { DatabaseScope, TransactionScope } from '../../database/transaction.ts';
 import { BusinessRuleError, NotFoundError } from '../../errors.ts';
 import { formatDate, getToday } from '../../formats/calendar.ts';
+
+export const FINAL_BATCH_STATUSES: BatchStatus[] = ['completed', 'cancelled'];
 
 export type Batch = Selectable<Batches> & {
   courseCode: string;

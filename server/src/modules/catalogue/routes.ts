@@ -1,12 +1,14 @@
-import { z } from 'zod';
 import { toSinglePage } from '../../database/paging.ts';
 import { defineRoute } from '../../http/route.ts';
-import { createPageSchema, idSchema } from '../../http/schemas.ts';
+import { createPageSchema } from '../../http/schemas.ts';
 import { assertCoursesExist, getCourseDetail, listCourses } from './courses.ts';
 import { followCourse, unfollowCourse } from './followers.ts';
-import { courseDetailSchema, courseFilterSchema, courseSummarySchema } from './schemas.ts';
-
-const courseParamsSchema = z.object({ courseId: idSchema });
+import {
+  courseDetailSchema,
+  courseFilterSchema,
+  courseParamsSchema,
+  courseSummarySchema,
+} from './schemas.ts';
 
 export const catalogueRoutes = [
   defineRoute(

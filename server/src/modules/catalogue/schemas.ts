@@ -1,6 +1,10 @@
 import { z } from 'zod';
-import { createTextSchema, dateSchema, idSchema, paiseSchema } from '../../http/schemas.ts';
 import { PAISE_PER_RUPEE } from '../../formats/money.ts';
+import { createTextSchema, dateSchema, idSchema, paiseSchema } from '../../http/schemas.ts';
+
+export const courseParamsSchema = z.object({ courseId: idSchema });
+
+export const batchParamsSchema = z.object({ batchId: idSchema });
 
 export const categorySchema = z
   .enum(['basic', 'advanced', 'tanker', 'simulator', 'competency', 'refresher'])

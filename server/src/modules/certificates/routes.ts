@@ -1,15 +1,12 @@
 import { z } from 'zod';
 import { toSinglePage } from '../../database/paging.ts';
+import { STORED_FILE_LIMIT } from '../../files/store-upload.ts';
 import { getPublicUrl } from '../../http/public-url.ts';
 import { defineRoute } from '../../http/route.ts';
-import {
-  createPageSchema,
-  createTextSchema,
-  idSchema,
-  pageQuerySchema,
-} from '../../http/schemas.ts';
+import { createPageSchema, createTextSchema, pageQuerySchema } from '../../http/schemas.ts';
 import { PDF_MEDIA_TYPE } from '../../pdf/document.ts';
 import { assertOwnerOrAdmin } from '../auth/ownership.ts';
+import { batchParamsSchema } from '../catalogue/schemas.ts';
 import { enrolmentParamsSchema } from '../enrolments/schemas.ts';
 import { listCertificateBatches } from './certificate-batches.ts';
 import { getCertificatePdf } from './certificate-pdf.ts';
@@ -27,7 +24,6 @@ import {
   certificateStatusSchema,
 } from './schemas.ts';
 
-const batchParamsSchema = z.object({ batchId: idSchema });
 const statusInputSchema = z.object({ status: certificateStatusSchema });
 
 export const certificateRoutes = [
@@ -117,7 +113,7 @@ export const certificateRoutes = [
       operationId: 'attachCertificate',
       access: 'admin',
       params: enrolmentParamsSchema,
-      upload: { maxMegabytes: 10 },
+      upload: STORED_FILE_LIMIT,
       body: z.object({ certNo: createTextSchema(60) }),
     },
     ({ context, user, params, body, file }) =>

@@ -1,16 +1,17 @@
 import type { Context } from '../../context.ts';
 import { getBatchView } from '../catalogue/batch-views.ts';
 import { calculateMaxCoins } from '../coins/coins.ts';
-import { buildEnrolmentView, getBalanceDueDate } from '../enrolments/enrolment-views.ts';
+import { getBalanceDueDate } from '../enrolments/balances.ts';
+import { buildEnrolmentView } from '../enrolments/enrolment-views.ts';
 import { findActiveEnrolment } from '../enrolments/enrolments.ts';
 import { calculateMinPayment } from '../enrolments/pricing.ts';
 import { freeExpiredSeats } from '../enrolments/release-holds.ts';
+import { getCancellationPolicy } from '../institute/cancellation-policy.ts';
 import { calculateDiscount, getDiscountPercent } from '../users/member-discount.ts';
 import { getUser } from '../users/users.ts';
+import { findActiveEntry, type UserBatch } from '../waitlist/waitlist-entries.ts';
 import type { Quote } from './schemas.ts';
 import { listBookingWarnings } from './warnings.ts';
-import { getCancellationPolicy } from '../institute/cancellation-policy.ts';
-import { findActiveEntry, type UserBatch } from '../waitlist/waitlist-entries.ts';
 
 export async function getQuote(
   context: Context,

@@ -2,8 +2,9 @@ import { z } from 'zod';
 import { getPublicUrl } from '../../http/public-url.ts';
 import { defineRoute } from '../../http/route.ts';
 import { idSchema, paiseSchema } from '../../http/schemas.ts';
+import { batchParamsSchema } from '../catalogue/schemas.ts';
 import { enrolmentParamsSchema } from '../enrolments/schemas.ts';
-import { paymentSchema } from '../payments/schemas.ts';
+import { paymentParamsSchema, paymentSchema } from '../payments/schemas.ts';
 import { bookSeat } from './book-seat.ts';
 import { payEnrolment } from './pay-enrolment.ts';
 import { pollPayment } from './poll-payment.ts';
@@ -17,7 +18,7 @@ export const checkoutRoutes = [
       path: '/batches/{batchId}/quote',
       operationId: 'getQuote',
       access: 'user',
-      params: z.object({ batchId: idSchema }),
+      params: batchParamsSchema,
       response: quoteSchema,
     },
     ({ context, user, params }) => getQuote(context, { ...params, userId: user.id }),
@@ -81,7 +82,7 @@ export const checkoutRoutes = [
       path: '/payments/{paymentId}',
       operationId: 'getPayment',
       access: 'user',
-      params: z.object({ paymentId: idSchema }),
+      params: paymentParamsSchema,
       response: paymentResultSchema,
     },
     ({ context, user, params }) => pollPayment(context, user, params.paymentId),

@@ -9,12 +9,7 @@ async function listDocumentWarnings(
   userId: string,
   courseId: string,
 ): Promise<string[]> {
-  const { requiredDocTypes } = await scope.database
-    .selectFrom('courses')
-    .select('requiredDocTypes')
-    .where('id', '=', courseId)
-    .executeTakeFirstOrThrow();
-  const labelsByUserId = await listMissingDocumentLabels(scope, [userId], requiredDocTypes);
+  const labelsByUserId = await listMissingDocumentLabels(scope, [userId], courseId);
   const labels = labelsByUserId.get(userId) ?? [];
   return labels.length === 0
     ? []

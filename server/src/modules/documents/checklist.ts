@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { buildAnyOf } from '../../database/any-of.ts';
 import type { DatabaseScope } from '../../database/transaction.ts';
 import { getToday } from '../../formats/calendar.ts';
 import { getDocumentLabel } from '../catalogue/document-types.ts';
@@ -33,7 +34,7 @@ async function listDocumentsByUserId(
   const documents = await scope.database
     .selectFrom('documents')
     .selectAll()
-    .where('userId', '=', sql<string>`any(${userIds})`)
+    .where('userId', '=', buildAnyOf(userIds))
     .orderBy('id', 'desc')
     .execute();
   const documentsByUserId = new Map<string, DocumentView[]>(userIds.map((userId) => [userId, []]));
@@ -54,7 +55,7 @@ async function listIssuedTypesByUserId(
     .innerJoin('batches', 'batches.id', 'enrolments.batchId')
     .innerJoin('courses', 'courses.id', 'batches.courseId')
     .select(['userId', sql<string[]>`array_agg(lower(code) || '_certificate')`.as('types')])
-    .where('userId', '=', sql<string>`any(${userIds})`)
+    .where('userId', '=', buildAnyOf(userIds))
     .where('issuedAt', 'is not', null)
     .where((eb) => eb('expiresOn', 'is', null).or('expiresOn', '>=', getToday(scope.clock)))
     .groupBy('userId')
@@ -116,20 +117,25 @@ function isTypeMissing(userDocuments: DocumentView[], type: string): boolean {
   return status !== 'approved' && status !== 'pending';
 }
 
-/** Maps each user id to the labels of the types still to upload: absent, rejected or expired. */
+/** Maps each user id to the labels of the course's documents that are absent, rejected or expired. */
 export async function listMissingDocumentLabels(
   scope: DatabaseScope,
   userIds: string[],
-  requiredTypes: string[],
+  courseId: string,
 ): Promise<Map<string, string[]>> {
-  const [documentsByUserId, issuedTypesByUserId] = await Promise.all([
+  const [{ requiredDocTypes }, documentsByUserId, issuedTypesByUserId] = await Promise.all([
+    scope.database
+      .selectFrom('courses')
+      .select('requiredDocTypes')
+      .where('id', '=', courseId)
+      .executeTakeFirstOrThrow(),
     listDocumentsByUserId(scope, userIds),
     listIssuedTypesByUserId(scope, userIds),
   ]);
   const labelsByUserId = new Map<string, string[]>();
   for (const [userId, documents] of documentsByUserId) {
     const issuedTypes = issuedTypesByUserId.get(userId) ?? [];
-    const missingTypes = requiredTypes.filter(
+    const missingTypes = requiredDocTypes.filter(
       (type) => !issuedTypes.includes(type) && isTypeMissing(documents, type),
     );
     labelsByUserId.set(userId, missingTypes.map(getDocumentLabel));

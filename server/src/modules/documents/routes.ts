@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { toSinglePage } from '../../database/paging.ts';
-import { ACCEPTED_FILES } from '../../files/store-upload.ts';
+import { ACCEPTED_FILES, STORED_FILE_LIMIT } from '../../files/store-upload.ts';
 import { defineRoute } from '../../http/route.ts';
 import {
   createPageSchema,
@@ -39,7 +39,7 @@ export const documentRoutes = [
       path: '/documents',
       operationId: 'uploadDocument',
       access: 'user',
-      upload: { maxMegabytes: 10 },
+      upload: STORED_FILE_LIMIT,
       body: documentInputSchema,
       response: documentSchema,
     },

@@ -1,24 +1,12 @@
-import type { SelectQueryBuilder } from 'kysely';
-import type { DB } from '../../database/generated/tables.ts';
 import { runInTransaction, type DatabaseScope } from '../../database/transaction.ts';
 import { addDaysToDate, formatDate, getToday } from '../../formats/calendar.ts';
 import { formatRupees } from '../../formats/money.ts';
 import type { Sweep } from '../../jobs/task.ts';
 import { formatBatchName } from '../catalogue/batches.ts';
 import { notifyUser } from '../notifications/create-notification.ts';
+import { selectEnrolmentsWithBalance } from './balances.ts';
 
 const REMINDER_DAY_COUNTS = [7, 3, 1];
-
-/** The enrolments that have a seat and still owe part of its fee. */
-export function selectEnrolmentsWithBalance(
-  scope: DatabaseScope,
-): SelectQueryBuilder<DB, 'enrolments' | 'batches', object> {
-  return scope.database
-    .selectFrom('enrolments')
-    .innerJoin('batches', 'batches.id', 'enrolments.batchId')
-    .where('enrolments.status', 'in', ['confirmed', 'part_paid'])
-    .where('batches.status', '<>', 'cancelled');
-}
 
 async function sendReminders(scope: DatabaseScope, daysUntilDue: number): Promise<void> {
   const dueDate = addDaysToDate(getToday(scope.clock), daysUntilDue);

@@ -1,9 +1,9 @@
 import { addMinutes } from 'date-fns/addMinutes';
 import type { TransactionScope } from '../../database/transaction.ts';
 import { BusinessRuleError, FieldRuleError, NotFoundError } from '../../errors.ts';
-import { formatRupees } from '../../formats/money.ts';
 import type { Batch } from '../catalogue/batches.ts';
 import { calculateMaxCoins, changeCoinBalance, PAISE_PER_COIN } from '../coins/coins.ts';
+import { assertPriceUnchanged } from '../payments/expected-price.ts';
 import { calculateDiscount, getDiscountPercent } from '../users/member-discount.ts';
 import type { User } from '../users/users.ts';
 import type { Enrolment } from './enrolments.ts';
@@ -87,10 +87,5 @@ function assertExpectedPrice(newEnrolment: NewEnrolment, discountedFee: number):
     );
   }
   const netFee = discountedFee - coinsUsed * PAISE_PER_COIN;
-  if (netFee !== expectedNetFee) {
-    throw new BusinessRuleError(
-      'price_changed',
-      `The price has changed to ${formatRupees(netFee)}. Check it and try again.`,
-    );
-  }
+  assertPriceUnchanged(netFee, expectedNetFee);
 }

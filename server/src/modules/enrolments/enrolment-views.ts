@@ -1,22 +1,19 @@
 import { fetchPage, type Page, type PageQuery } from '../../database/paging.ts';
 import type { DatabaseScope } from '../../database/transaction.ts';
-import { addDaysToDate, getToday } from '../../formats/calendar.ts';
+import { getToday } from '../../formats/calendar.ts';
 import { getBatch, selectBatches, type Batch } from '../catalogue/batches.ts';
 import type { Payment } from '../payments/payments.ts';
 import type { RefundView } from '../payments/schemas.ts';
+import { getBalanceDueDate } from './balances.ts';
+import { getStudentChangeRights } from './change-rules.ts';
 import type { Enrolment } from './enrolments.ts';
 import { calculateNextMinPayment } from './pricing.ts';
 import type { EnrolmentView } from './schemas.ts';
-import { getStudentChangeRights } from './change-rules.ts';
 
 /** The payments and refunds of one or more enrolments, oldest first. */
 interface PaymentHistory {
   payments: Payment[];
   refunds: (RefundView & { enrolmentId: string | null })[];
-}
-
-export function getBalanceDueDate(startDate: string): string {
-  return addDaysToDate(startDate, -1);
 }
 
 export function toEnrolmentView(

@@ -1,14 +1,14 @@
+import { toSinglePage } from '../../database/paging.ts';
+import { runInTransaction } from '../../database/transaction.ts';
 import { defineRoute } from '../../http/route.ts';
-import { createPageSchema, idSchema, pageQuerySchema } from '../../http/schemas.ts';
+import { createPageSchema, pageQuerySchema } from '../../http/schemas.ts';
 import { assertOwnerOrAdmin } from '../auth/ownership.ts';
+import { batchParamsSchema } from '../catalogue/schemas.ts';
+import { listWaitlistEntries, waitlistEntrySchema } from '../waitlist/waitlist-views.ts';
 import { buildEnrolmentView, listEnrolments } from './enrolment-views.ts';
 import { getEnrolment } from './enrolments.ts';
 import { expireHolds, freeExpiredSeats, releaseHold } from './release-holds.ts';
 import { enrolmentParamsSchema, enrolmentSchema } from './schemas.ts';
-import { z } from 'zod';
-import { toSinglePage } from '../../database/paging.ts';
-import { runInTransaction } from '../../database/transaction.ts';
-import { listWaitlistEntries, waitlistEntrySchema } from '../waitlist/waitlist-views.ts';
 import { joinWaitlist, leaveWaitlist } from './waitlist-changes.ts';
 
 export const enrolmentRoutes = [
@@ -72,7 +72,7 @@ export const enrolmentRoutes = [
       path: '/batches/{batchId}/waitlist-entry',
       operationId: 'joinWaitlist',
       access: 'user',
-      params: z.object({ batchId: idSchema }),
+      params: batchParamsSchema,
     },
     async ({ context, user, params }) => {
       const userBatch = { ...params, userId: user.id };
@@ -87,7 +87,7 @@ export const enrolmentRoutes = [
       path: '/batches/{batchId}/waitlist-entry',
       operationId: 'leaveWaitlist',
       access: 'user',
-      params: z.object({ batchId: idSchema }),
+      params: batchParamsSchema,
     },
     ({ context, user, params }) =>
       runInTransaction(context, (transaction) =>

@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { buildAnyOf } from '../../database/any-of.ts';
 import type { TransactionScope } from '../../database/transaction.ts';
 import { removeFilesTask } from '../../files/remove-files.ts';
 import { enqueueJob } from '../../jobs/task.ts';
@@ -148,7 +149,7 @@ async function deleteContactHashes(
   { database }: TransactionScope,
   { contactHashes }: ErasureSubject,
 ): Promise<void> {
-  const anyHash = sql<string>`any(${contactHashes})`;
+  const anyHash = buildAnyOf(contactHashes);
   await database.deleteFrom('oneTimeCodes').where('contactHash', '=', anyHash).execute();
   // A rate-limit key is `<limit name>:<hash>`.
   await database

@@ -1,6 +1,6 @@
-import { z } from 'zod';
 import { defineRoute } from '../../http/route.ts';
-import { createPageSchema, idSchema, pageQuerySchema } from '../../http/schemas.ts';
+import { createPageSchema, pageQuerySchema } from '../../http/schemas.ts';
+import { userParamsSchema } from '../users/schemas.ts';
 import {
   deletionRequestSchema,
   listDeletionRequests,
@@ -60,7 +60,7 @@ export const erasureRoutes = [
       path: '/admin/deletions/{userId}/complete',
       operationId: 'completeDeletion',
       access: 'admin',
-      params: z.object({ userId: idSchema }),
+      params: userParamsSchema,
     },
     ({ context, user, params }) => eraseUser(context, params.userId, user.id),
   ),

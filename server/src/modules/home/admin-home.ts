@@ -1,8 +1,7 @@
 import type { DatabaseScope } from '../../database/transaction.ts';
-import { getToday } from '../../formats/calendar.ts';
-import { selectEnrolmentsWithBalance } from '../enrolments/balance-reminders.ts';
-import type { ActionItem, AdminHome } from './schemas.ts';
+import { isPastDueDate, selectEnrolmentsWithBalance } from '../enrolments/balances.ts';
 import { selectDeletionRequests } from '../erasure/deletion-requests.ts';
+import type { ActionItem, AdminHome } from './schemas.ts';
 
 const SETUP_STEPS = [
   {
@@ -61,7 +60,7 @@ export async function getAdminHome(scope: DatabaseScope): Promise<AdminHome> {
     selectDeletionRequests(scope).clearSelect().select(count).executeTakeFirstOrThrow(),
     selectEnrolmentsWithBalance(scope)
       .select(count)
-      .where('startDate', '<=', getToday(scope.clock))
+      .where(isPastDueDate(scope))
       .executeTakeFirstOrThrow(),
     listSetupItems(scope),
   ]);

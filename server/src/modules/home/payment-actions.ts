@@ -2,7 +2,7 @@ import type { DatabaseScope } from '../../database/transaction.ts';
 import { formatDate, formatInstant, getToday } from '../../formats/calendar.ts';
 import { formatRupees } from '../../formats/money.ts';
 import { formatBatchName } from '../catalogue/batches.ts';
-import { getBalanceDueDate } from '../enrolments/enrolment-views.ts';
+import { getBalanceDueDate } from '../enrolments/balances.ts';
 import type { ActionItem } from './schemas.ts';
 
 interface UnpaidEnrolment {

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { buildAnyOf } from '../../database/any-of.ts';
 import type { DatabaseScope, TransactionScope } from '../../database/transaction.ts';
 import { BusinessRuleError } from '../../errors.ts';
 import { formatDate, formatDateRange, getToday } from '../../formats/calendar.ts';
@@ -73,7 +74,7 @@ async function loadBatchIndex(scope: DatabaseScope, rows: Cells[]): Promise<Batc
   const startDates = rows.flatMap((cells) => dateCellSchema.safeParse(cells.startDate).data ?? []);
   const courses = await listManagedCourses(scope);
   const batches = await selectBatches(scope)
-    .where((eb) => eb('startDate', '=', eb.fn.any(eb.val(startDates))))
+    .where('startDate', '=', buildAnyOf(startDates))
     .execute();
   return {
     today: getToday(scope.clock),

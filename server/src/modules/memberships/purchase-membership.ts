@@ -7,8 +7,8 @@ import {
   getToday,
   toDate,
 } from '../../formats/calendar.ts';
-import { formatRupees } from '../../formats/money.ts';
 import { getMembershipPlan } from '../institute/membership-plan.ts';
+import { assertPriceUnchanged } from '../payments/expected-price.ts';
 import type { PaymentApplication } from '../payments/payment-application.ts';
 import { createPayment, type NewPayment, type Payment } from '../payments/payments.ts';
 import type { User } from '../users/users.ts';
@@ -25,12 +25,7 @@ export async function createMembershipPayment(
       'Membership is not on sale at the moment',
     );
   }
-  if (plan.price !== details.amount) {
-    throw new BusinessRuleError(
-      'price_changed',
-      `The price has changed to ${formatRupees(plan.price)}. Check it and try again.`,
-    );
-  }
+  assertPriceUnchanged(plan.price, details.amount);
   return createPayment(transaction, {
     ...details,
     purpose: 'membership',

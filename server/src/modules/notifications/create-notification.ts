@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { buildAnyOf } from '../../database/any-of.ts';
 import type { NotificationTopic } from '../../database/generated/tables.ts';
 import type { TransactionScope } from '../../database/transaction.ts';
 import { enqueuePushJobs } from './push.ts';
@@ -23,9 +24,8 @@ export async function notifyUsers(
   if (userIds.length === 0) {
     return;
   }
-  // The ids travel as one array, because a statement can have at most 65,535 parameters.
   const rows = selectRecipients(transaction, content.topic)
-    .where((eb) => eb('id', '=', eb.fn.any(eb.val(userIds))))
+    .where('id', '=', buildAnyOf(userIds))
     .select((eb) => [
       'id',
       eb.val(content.topic).as('topic'),

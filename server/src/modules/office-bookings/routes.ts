@@ -1,19 +1,15 @@
 import { z } from 'zod';
 import { runIdempotently } from '../../database/idempotency.ts';
 import { defineRoute } from '../../http/route.ts';
-import {
-  createPageSchema,
-  createTextSchema,
-  idSchema,
-  pageQuerySchema,
-} from '../../http/schemas.ts';
+import { createPageSchema, createTextSchema, pageQuerySchema } from '../../http/schemas.ts';
 import { buildEnrolmentView } from '../enrolments/enrolment-views.ts';
 import { getEnrolment } from '../enrolments/enrolments.ts';
 import { freeExpiredSeats } from '../enrolments/release-holds.ts';
 import { enrolmentSchema } from '../enrolments/schemas.ts';
 import { buildPaymentView } from '../payments/payment-views.ts';
 import { getPayment } from '../payments/payments.ts';
-import { paymentSchema } from '../payments/schemas.ts';
+import { paymentParamsSchema, paymentSchema } from '../payments/schemas.ts';
+import { userParamsSchema } from '../users/schemas.ts';
 import { bookAtOffice } from './book-at-office.ts';
 import { recordOfficePayment } from './record-payment.ts';
 import { createWalkInStudent, updateStudent } from './save-student.ts';
@@ -27,8 +23,6 @@ import {
 import { searchStudents } from './search-students.ts';
 import { getStudentRecord, toStudentView } from './student-record.ts';
 import { voidPayment } from './void-payment.ts';
-
-const studentParamsSchema = z.object({ userId: idSchema });
 
 export const officeBookingRoutes = [
   defineRoute(
@@ -62,7 +56,7 @@ export const officeBookingRoutes = [
       path: '/admin/students/{userId}',
       operationId: 'getStudentRecord',
       access: 'admin',
-      params: studentParamsSchema,
+      params: userParamsSchema,
       response: studentRecordSchema,
     },
     ({ context, params }) => getStudentRecord(context, params.userId),
@@ -74,7 +68,7 @@ export const officeBookingRoutes = [
       path: '/admin/students/{userId}',
       operationId: 'updateStudent',
       access: 'admin',
-      params: studentParamsSchema,
+      params: userParamsSchema,
       body: studentInputSchema,
       response: studentSchema,
     },
@@ -125,7 +119,7 @@ export const officeBookingRoutes = [
       path: '/admin/payments/{paymentId}/void',
       operationId: 'voidPayment',
       access: 'admin',
-      params: z.object({ paymentId: idSchema }),
+      params: paymentParamsSchema,
       body: z.object({ reason: createTextSchema(500) }),
     },
     ({ context, user, params, body }) =>

@@ -48,7 +48,7 @@ function ensureCertificate(
 }
 
 /** An entrant who asks before `issueCertificatesTask` reaches them does not have to wait. */
-export async function getCertificate(
+export async function getOlympiadCertificate(
   scope: DatabaseScope,
   viewer: SessionUser,
   entryId: string,

@@ -1,3 +1,4 @@
+import { buildAnyOf } from '../../database/any-of.ts';
 import type { DatabaseScope } from '../../database/transaction.ts';
 import { NotFoundError } from '../../errors.ts';
 import { listAttempts } from '../assessments/attempts/attempt-views.ts';
@@ -46,7 +47,7 @@ async function listEditions(
   const tests = await scope.database
     .selectFrom('tests')
     .select([...TEST_SUMMARY_COLUMNS, 'isDraft', 'resultsPublished'])
-    .where((eb) => eb('olympiadId', '=', eb.fn.any(eb.val(olympiadIds))))
+    .where('olympiadId', '=', buildAnyOf(olympiadIds))
     .execute();
 
   const now = scope.clock.now();

@@ -1,7 +1,7 @@
 import type { DatabaseScope, TransactionScope } from '../../database/transaction.ts';
 import { BusinessRuleError } from '../../errors.ts';
 import { formatInstant } from '../../formats/calendar.ts';
-import { formatRupees } from '../../formats/money.ts';
+import { assertPriceUnchanged } from '../payments/expected-price.ts';
 import type { PaymentApplication } from '../payments/payment-application.ts';
 import { createPayment, type NewPayment, type Payment } from '../payments/payments.ts';
 import type { User } from '../users/users.ts';
@@ -22,12 +22,7 @@ function assertCanRegister(edition: Edition, expectedFee: number): void {
         : 'Registration is closed',
     );
   }
-  if (edition.fee !== expectedFee) {
-    throw new BusinessRuleError(
-      'price_changed',
-      `The fee is ${formatRupees(edition.fee)}. Check it and try again.`,
-    );
-  }
+  assertPriceUnchanged(edition.fee, expectedFee);
 }
 
 /** Returns false when the user already has an entry. */

@@ -4,11 +4,12 @@ import { runInTransaction } from '../../database/transaction.ts';
 import { getPublicUrl } from '../../http/public-url.ts';
 import { defineRoute } from '../../http/route.ts';
 import { createPageSchema, idSchema, paiseSchema } from '../../http/schemas.ts';
+import { PDF_MEDIA_TYPE } from '../../pdf/document.ts';
 import { renderCredentialPdf } from '../credentials/credential-pdf.ts';
 import { startOnlinePayment } from '../payments/gateway-orders.ts';
 import { buildPaymentView } from '../payments/payment-views.ts';
 import { paymentSchema } from '../payments/schemas.ts';
-import { getCertificate } from './certificates.ts';
+import { getOlympiadCertificate } from './certificates.ts';
 import { createOlympiad, deleteOlympiad, updateOlympiad } from './edit-olympiads.ts';
 import { listManagedOlympiads, listOlympiads } from './editions.ts';
 import { createOlympiadPayment, enterFreeOlympiad } from './entries.ts';
@@ -73,11 +74,11 @@ export const olympiadRoutes = [
       operationId: 'getOlympiadCertificate',
       access: 'user',
       params: z.object({ entryId: idSchema }),
-      produces: ['application/pdf'],
+      produces: [PDF_MEDIA_TYPE],
     },
     async ({ context, request, user, params }) =>
       renderCredentialPdf(
-        await getCertificate(context, user, params.entryId),
+        await getOlympiadCertificate(context, user, params.entryId),
         getPublicUrl(context, request),
       ),
   ),

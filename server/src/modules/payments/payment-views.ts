@@ -1,3 +1,4 @@
+import { buildAnyOf } from '../../database/any-of.ts';
 import { fetchPage, type Page, type PageQuery } from '../../database/paging.ts';
 import type { DatabaseScope } from '../../database/transaction.ts';
 import type { Payment } from './payments.ts';
@@ -21,7 +22,7 @@ function listRefunds(scope: DatabaseScope, paymentIds: string[]): Promise<Refund
   return scope.database
     .selectFrom('refunds')
     .selectAll()
-    .where((eb) => eb('paymentId', '=', eb.fn.any(eb.val(paymentIds))))
+    .where('paymentId', '=', buildAnyOf(paymentIds))
     .orderBy('id')
     .execute();
 }

@@ -2,14 +2,20 @@ import { z } from 'zod';
 import { html, renderHtmlPage } from '../../http/html-page.ts';
 import { defineRoute } from '../../http/route.ts';
 import { createPageSchema, idSchema, pageQuerySchema } from '../../http/schemas.ts';
+import { PDF_MEDIA_TYPE } from '../../pdf/document.ts';
 import { recordManualPayout, sendGatewayRefund } from './pay-refund.ts';
 import { listReceipts } from './payment-views.ts';
 import { getVisiblePayment } from './payments.ts';
 import { renderReceiptPdf } from './receipt-pdf.ts';
 import { listQueuedRefunds } from './refund-queue.ts';
-import { manualPayoutSchema, paymentSchema, queuedRefundSchema, refundSchema } from './schemas.ts';
+import {
+  manualPayoutSchema,
+  paymentParamsSchema,
+  paymentSchema,
+  queuedRefundSchema,
+  refundSchema,
+} from './schemas.ts';
 
-const paymentParamsSchema = z.object({ paymentId: idSchema });
 const refundParamsSchema = z.object({ refundId: idSchema });
 
 export const paymentRoutes = [
@@ -32,7 +38,7 @@ export const paymentRoutes = [
       operationId: 'getReceiptPdf',
       access: 'user',
       params: paymentParamsSchema,
-      produces: ['application/pdf'],
+      produces: [PDF_MEDIA_TYPE],
     },
     async ({ context, user, params }) =>
       renderReceiptPdf(context, await getVisiblePayment(context, user, params.paymentId)),

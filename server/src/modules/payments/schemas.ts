@@ -1,6 +1,8 @@
 import { z } from 'zod';
 import { createTextSchema, idSchema, instantSchema } from '../../http/schemas.ts';
 
+export const paymentParamsSchema = z.object({ paymentId: idSchema });
+
 const paymentMethodSchema = z
   .enum(['gateway', 'cash', 'upi', 'bank_transfer'])
   .meta({ id: 'PaymentMethod' });

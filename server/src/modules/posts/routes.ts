@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { runInTransaction } from '../../database/transaction.ts';
-import { ACCEPTED_FILES, storeUpload } from '../../files/store-upload.ts';
+import { ACCEPTED_FILES, STORED_FILE_LIMIT, storeUpload } from '../../files/store-upload.ts';
 import { defineRoute } from '../../http/route.ts';
 import { createPageSchema, idSchema, pageQuerySchema } from '../../http/schemas.ts';
 import { deletePost, savePost } from './edit-posts.ts';
@@ -94,7 +94,7 @@ export const postRoutes = [
       operationId: 'uploadPostImage',
       access: 'admin',
       params: postParamsSchema,
-      upload: { maxMegabytes: 10 },
+      upload: STORED_FILE_LIMIT,
     },
     ({ context, params, file }) =>
       storeUpload(context, { file, accept: 'image' }, (transaction, image) =>

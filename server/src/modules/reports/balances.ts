@@ -1,23 +1,19 @@
-import { sql, type SelectQueryBuilder } from 'kysely';
+import { type SelectQueryBuilder } from 'kysely';
 import type { DB } from '../../database/generated/tables.ts';
 import { fetchPage, type Page, type PageQuery } from '../../database/paging.ts';
 import type { DatabaseScope } from '../../database/transaction.ts';
-import { getToday } from '../../formats/calendar.ts';
+import { isPastDueDate, selectEnrolmentsWithBalance } from '../enrolments/balances.ts';
 import type { BalanceLine } from './schemas.ts';
 
 function selectBalances(
   scope: DatabaseScope,
 ): SelectQueryBuilder<DB, 'enrolments' | 'batches' | 'courses' | 'users', BalanceLine> {
-  return scope.database
-    .selectFrom('enrolments')
-    .innerJoin('batches', 'batches.id', 'enrolments.batchId')
+  return selectEnrolmentsWithBalance(scope)
     .innerJoin('courses', 'courses.id', 'batches.courseId')
     .innerJoin('users', 'users.id', 'enrolments.userId')
     .select(['enrolments.id as enrolmentId', 'userId', 'fullName as studentName', 'mobile'])
     .select(['code as courseCode', 'startDate', 'balance'])
-    .select(sql<boolean>`start_date <= ${getToday(scope.clock)}`.as('isOverdue'))
-    .where('enrolments.status', 'in', ['confirmed', 'part_paid'])
-    .where('batches.status', '<>', 'cancelled');
+    .select(isPastDueDate(scope).as('isOverdue'));
 }
 
 export function listBalances(

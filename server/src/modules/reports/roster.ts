@@ -1,8 +1,8 @@
 import type { DatabaseScope } from '../../database/transaction.ts';
 import { getBatchView } from '../catalogue/batch-views.ts';
+import { listMissingDocumentLabels } from '../documents/checklist.ts';
 import { SEAT_TAKEN_STATUSES } from '../enrolments/enrolments.ts';
 import type { Roster } from './schemas.ts';
-import { listMissingDocumentLabels } from '../documents/checklist.ts';
 
 /** On a cancelled batch, the entries are the students who have yet to choose a transfer or refund. */
 export async function getRoster(scope: DatabaseScope, batchId: string): Promise<Roster> {
@@ -24,13 +24,8 @@ export async function getRoster(scope: DatabaseScope, batchId: string): Promise<
       .where('status', 'in', ['waiting', 'offered'])
       .executeTakeFirstOrThrow(),
   ]);
-  const { requiredDocTypes } = await scope.database
-    .selectFrom('courses')
-    .select('requiredDocTypes')
-    .where('id', '=', batch.courseId)
-    .executeTakeFirstOrThrow();
   const userIds = students.map((student) => student.userId);
-  const missingLabels = await listMissingDocumentLabels(scope, userIds, requiredDocTypes);
+  const missingLabels = await listMissingDocumentLabels(scope, userIds, batch.courseId);
   const entries = students.map((student) => ({
     ...student,
     missingDocuments: missingLabels.get(student.userId) ?? [],

@@ -1,9 +1,9 @@
 import { z } from 'zod';
 import { toSinglePage } from '../../database/paging.ts';
 import { defineRoute } from '../../http/route.ts';
-import { createPageSchema, dateSchema, idSchema, pageQuerySchema } from '../../http/schemas.ts';
+import { createPageSchema, dateSchema, pageQuerySchema } from '../../http/schemas.ts';
 import { XLSX_MEDIA_TYPE } from '../../spreadsheets/write-spreadsheet.ts';
-import { batchSchema } from '../catalogue/schemas.ts';
+import { batchParamsSchema, batchSchema } from '../catalogue/schemas.ts';
 import { listAllBalances, listBalances } from './balances.ts';
 import { getCollectionReport } from './daily-collection.ts';
 import {
@@ -28,7 +28,6 @@ const EXPORT = { ...REPORT, produces: [XLSX_MEDIA_TYPE] } as const;
 
 const dayQuerySchema = z.object({ date: dateSchema });
 const monthQuerySchema = z.object({ month: monthSchema });
-const batchParamsSchema = z.object({ batchId: idSchema });
 
 export const reportRoutes = [
   defineRoute(

@@ -1,11 +1,12 @@
 import { sql, type Selectable } from 'kysely';
 import type { StudyItems } from '../../database/generated/tables.ts';
 import type { TransactionScope } from '../../database/transaction.ts';
-import { FieldRuleError, NotFoundError } from '../../errors.ts';
+import { NotFoundError } from '../../errors.ts';
 import { removeFilesTask } from '../../files/remove-files.ts';
 import type { StoredFile } from '../../files/store-upload.ts';
 import { enqueueJob } from '../../jobs/task.ts';
 import { recordAuditEvent } from '../audit/record-audit-event.ts';
+import { assertCoursesExist } from '../catalogue/courses.ts';
 import type { StudyItemInput, StudyItemView } from './schemas.ts';
 import { getStudyItem, type Reader } from './study-items.ts';
 
@@ -100,18 +101,7 @@ async function normalizeInput(
   }
 
   if (enrolledOnlyCourseId) {
-    await transaction.database
-      .selectFrom('courses')
-      .select('id')
-      .where('id', '=', enrolledOnlyCourseId)
-      .executeTakeFirstOrThrow(
-        () =>
-          new FieldRuleError(
-            'unknown_course',
-            'enrolledOnlyCourseId',
-            'Choose a course from the list',
-          ),
-      );
+    await assertCoursesExist(transaction, 'enrolledOnlyCourseId', [enrolledOnlyCourseId]);
   }
   return {
     ...input,

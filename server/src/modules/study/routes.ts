@@ -1,9 +1,10 @@
 import { z } from 'zod';
 import { toSinglePage } from '../../database/paging.ts';
 import { runInTransaction } from '../../database/transaction.ts';
-import { storeUpload } from '../../files/store-upload.ts';
+import { STORED_FILE_LIMIT, storeUpload } from '../../files/store-upload.ts';
 import { defineRoute } from '../../http/route.ts';
 import { createPageSchema, idSchema } from '../../http/schemas.ts';
+import { PDF_MEDIA_TYPE } from '../../pdf/document.ts';
 import {
   createStudyItem,
   deleteStudyItem,
@@ -13,7 +14,6 @@ import {
 import { studyItemInputSchema, studyItemSchema } from './schemas.ts';
 import { listStudyItems, openStudyFile } from './study-items.ts';
 
-const UPLOAD_LIMIT = { maxMegabytes: 10 };
 const itemParamsSchema = z.object({ itemId: idSchema });
 
 export const studyRoutes = [
@@ -35,7 +35,7 @@ export const studyRoutes = [
       operationId: 'getStudyFile',
       access: 'user',
       params: itemParamsSchema,
-      produces: ['application/pdf'],
+      produces: [PDF_MEDIA_TYPE],
     },
     ({ context, user, params }) => openStudyFile(context, user, params.itemId),
   ),
@@ -46,7 +46,7 @@ export const studyRoutes = [
       path: '/admin/study-items',
       operationId: 'createStudyItem',
       access: 'admin',
-      upload: UPLOAD_LIMIT,
+      upload: STORED_FILE_LIMIT,
       body: studyItemInputSchema,
       response: studyItemSchema,
     },
@@ -79,7 +79,7 @@ export const studyRoutes = [
       operationId: 'replaceStudyFile',
       access: 'admin',
       params: itemParamsSchema,
-      upload: UPLOAD_LIMIT,
+      upload: STORED_FILE_LIMIT,
       response: studyItemSchema,
     },
     ({ context, user, params, file }) =>

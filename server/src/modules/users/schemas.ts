@@ -6,6 +6,8 @@ import {
   instantSchema,
 } from '../../http/schemas.ts';
 
+export const userParamsSchema = z.object({ userId: idSchema });
+
 export const roleSchema = z.enum(['student', 'faculty', 'admin']).meta({ id: 'Role' });
 
 export const fullNameSchema = createPrintableTextSchema(100)

@@ -1,10 +1,10 @@
 import { acquireAdvisoryLock } from '../../database/advisory-lock.ts';
 import type { UserRole } from '../../database/generated/tables.ts';
 import type { TransactionScope } from '../../database/transaction.ts';
-import { BusinessRuleError, NotFoundError } from '../../errors.ts';
+import { BusinessRuleError } from '../../errors.ts';
 import { recordAuditEvent } from '../audit/record-audit-event.ts';
 import { createUser } from './create-user.ts';
-import { findUserByContact, lockUser } from './users.ts';
+import { findUserByContact, lockActiveUser } from './users.ts';
 
 interface RoleChange {
   actorId: string | null;
@@ -18,10 +18,7 @@ export async function setUserRole(
 ): Promise<void> {
   // Without this lock, the last two admins could remove each other at the same time.
   await acquireAdvisoryLock(transaction, 'user_roles');
-  const user = await lockUser(transaction, userId);
-  if (user.erasedAt) {
-    throw new NotFoundError('User');
-  }
+  const user = await lockActiveUser(transaction, userId);
   if (user.role === role) {
     return;
   }

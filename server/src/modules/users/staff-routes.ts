@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import { runInTransaction } from '../../database/transaction.ts';
 import { defineRoute } from '../../http/route.ts';
-import { createPageSchema, idSchema, pageQuerySchema } from '../../http/schemas.ts';
-import { roleSchema } from './schemas.ts';
+import { createPageSchema, pageQuerySchema } from '../../http/schemas.ts';
+import { roleSchema, userParamsSchema } from './schemas.ts';
 import { setUserRole } from './staff-roles.ts';
 import { listRoleHolders, roleHolderSchema } from './staff-search.ts';
 
@@ -25,7 +25,7 @@ export const staffRoutes = [
       path: '/admin/users/{userId}/role',
       operationId: 'setUserRole',
       access: 'admin',
-      params: z.object({ userId: idSchema }),
+      params: userParamsSchema,
       body: z.object({ role: roleSchema }),
     },
     ({ context, user, params, body }) =>

@@ -17,7 +17,7 @@ import {
   type StaffUser,
   type Test,
 } from '../tests.ts';
-import { getManagedBatch } from './faculty-batches.ts';
+import { getFacultyBatch } from './faculty-batches.ts';
 import type { ManagedTest, TestInput } from './schemas.ts';
 import { buildManagedTest, countAttempts } from './test-views.ts';
 
@@ -51,7 +51,7 @@ export async function createTest(
   input: TestInput,
 ): Promise<ManagedTest> {
   if (input.batchId) {
-    await getManagedBatch(scope, user, input.batchId);
+    await getFacultyBatch(scope, user, input.batchId);
   } else if (user.role === 'admin') {
     await scope.database
       .selectFrom('olympiads')

@@ -8,7 +8,7 @@ import { isManagedBy, type StaffUser } from '../tests.ts';
 import type { FacultyBatchDetail } from './schemas.ts';
 import { listBatchTests } from './test-views.ts';
 
-export function listManagedBatches(
+export function listFacultyBatches(
   scope: DatabaseScope,
   user: StaffUser,
   { period, ...pageQuery }: PageQuery & { period: 'current' | 'past' },
@@ -25,7 +25,7 @@ export function listManagedBatches(
   );
 }
 
-export function getManagedBatch(
+export function getFacultyBatch(
   scope: DatabaseScope,
   user: StaffUser,
   batchId: string,
@@ -41,7 +41,7 @@ export async function getFacultyBatchDetail(
   user: StaffUser,
   batchId: string,
 ): Promise<FacultyBatchDetail> {
-  const batch = await getManagedBatch(scope, user, batchId);
+  const batch = await getFacultyBatch(scope, user, batchId);
   const students = await scope.database
     .selectFrom('enrolments')
     .innerJoin('users', 'users.id', 'enrolments.userId')

@@ -1,11 +1,12 @@
 import { z } from 'zod';
 import { runInTransaction } from '../../../database/transaction.ts';
 import { defineRoute } from '../../../http/route.ts';
-import { createPageSchema, idSchema, pageQuerySchema } from '../../../http/schemas.ts';
+import { createPageSchema, pageQuerySchema } from '../../../http/schemas.ts';
+import { batchParamsSchema } from '../../catalogue/schemas.ts';
 import { testParamsSchema } from '../schemas.ts';
 import { getManagedTest } from '../tests.ts';
 import { copyTest, createTest, deleteTest, updateTest } from './edit-tests.ts';
-import { getFacultyBatchDetail, listManagedBatches } from './faculty-batches.ts';
+import { getFacultyBatchDetail, listFacultyBatches } from './faculty-batches.ts';
 import {
   facultyBatchDetailSchema,
   facultyBatchSchema,
@@ -24,7 +25,7 @@ export const authoringRoutes = [
       query: pageQuerySchema.extend({ period: z.enum(['current', 'past']).default('current') }),
       response: createPageSchema(facultyBatchSchema),
     },
-    ({ context, user, query }) => listManagedBatches(context, user, query),
+    ({ context, user, query }) => listFacultyBatches(context, user, query),
   ),
 
   defineRoute(
@@ -33,7 +34,7 @@ export const authoringRoutes = [
       path: '/faculty/batches/{batchId}',
       operationId: 'getFacultyBatch',
       access: 'faculty',
-      params: z.object({ batchId: idSchema }),
+      params: batchParamsSchema,
       response: facultyBatchDetailSchema,
     },
     ({ context, user, params }) => getFacultyBatchDetail(context, user, params.batchId),
@@ -99,7 +100,7 @@ export const authoringRoutes = [
       operationId: 'copyTest',
       access: 'faculty',
       params: testParamsSchema,
-      body: z.object({ batchId: idSchema }),
+      body: batchParamsSchema,
       response: managedTestSchema,
     },
     ({ context, user, params, body }) => copyTest(context, user, params.testId, body.batchId),
