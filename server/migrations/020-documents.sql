@@ -5,6 +5,8 @@ CREATE TABLE documents (
   user_id uuid NOT NULL REFERENCES users,
   type text NOT NULL,
   file_key text NOT NULL,
+  -- Of the bytes as they were uploaded, so that a repeated upload is recognised.
+  content_hash text NOT NULL,
   media_type text NOT NULL,
   size integer NOT NULL CHECK (size > 0),
   status document_status NOT NULL DEFAULT 'pending',

@@ -1,6 +1,8 @@
 import { subDays } from 'date-fns';
+import { Readable } from 'node:stream';
 import type { Context } from '../../src/context.ts';
 import { runInTransaction } from '../../src/database/transaction.ts';
+import { hashStream } from '../../src/hashing.ts';
 import { getDocumentLabel } from '../../src/modules/catalogue/document-types.ts';
 import { advanceBatchCertificates } from '../../src/modules/certificates/change-status.ts';
 import { reviewDocument } from '../../src/modules/documents/review.ts';
@@ -31,6 +33,7 @@ async function seedDocument(context: Context, user: User, type: string): Promise
       type,
       mediaType,
       fileKey: await context.fileStorage.save(content),
+      contentHash: await hashStream(Readable.from(content)),
       size: content.length,
       uploadedAt: context.clock.now(),
     })

@@ -10,7 +10,7 @@ import {
   uploadDocument,
 } from '../support/records.ts';
 import { listRows } from '../support/rows.ts';
-import { context } from '../support/test-server.ts';
+import { context, runJobs } from '../support/test-server.ts';
 
 const MAX_BYTES = 10_485_760;
 
@@ -129,4 +129,15 @@ it('refuses a 41st unapproved file and keeps 40', async () => {
   await requestUpload(student).expect(422);
 
   expect(await listStoredKeys()).toHaveLength(40);
+});
+
+it('keeps one document and one file when an upload is repeated', async () => {
+  const [student, content] = [await createStudent(), buildPdfBytes()];
+
+  await Promise.all([uploadDocument(student, { content }), uploadDocument(student, { content })]);
+  await runJobs();
+
+  const documents = await listRows('documents');
+  expect(documents).toHaveLength(1);
+  expect(await listStoredKeys()).toEqual([documents[0].fileKey]);
 });

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { readdir } from 'node:fs/promises';
 import { createPaidBooking } from './booking.ts';
@@ -17,7 +18,7 @@ export async function listStoredKeys() {
 
 export function requestUpload(
   student,
-  { content = buildPdfBytes(), fileName = 'scan.pdf', ...fields } = {},
+  { content = buildPdfBytes({ text: randomUUID() }), fileName = 'scan.pdf', ...fields } = {},
 ) {
   return student.api
     .post('/documents')

@@ -10,7 +10,7 @@ import {
 } from '../../http/schemas.ts';
 import { assertOwnerOrAdmin } from '../auth/ownership.ts';
 import { getDocumentChecklist } from './checklist.ts';
-import { deleteDocument, getDocument, toDocumentView, uploadDocument } from './documents.ts';
+import { deleteDocument, getDocument, toDocumentView } from './documents.ts';
 import { getDocumentReview, listPendingDocuments, reviewDocument } from './review.ts';
 import {
   checklistItemSchema,
@@ -18,6 +18,7 @@ import {
   documentReviewSchema,
   documentSchema,
 } from './schemas.ts';
+import { uploadDocument } from './upload-document.ts';
 
 const documentParamsSchema = z.object({ documentId: idSchema });
 

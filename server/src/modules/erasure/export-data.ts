@@ -5,7 +5,13 @@ import { listUserCertificates } from '../certificates/certificates.ts';
 type ReadSection = (scope: DatabaseScope, userId: string) => Promise<unknown>;
 
 /** Secrets and storage addresses, which are left out wherever they occur. */
-const INTERNAL_COLUMNS = new Set(['fileKey', 'tokenHash', 'verificationToken', 'checkoutUrl']);
+const INTERNAL_COLUMNS = new Set([
+  'fileKey',
+  'contentHash',
+  'tokenHash',
+  'verificationToken',
+  'checkoutUrl',
+]);
 
 /** Tables with a `userId` column whose rows are exported as they are. */
 const EXPORTED_TABLES = [
