@@ -1,4 +1,4 @@
-import type { DatabaseScope } from '../../database/transaction.ts';
+import type { Context } from '../../context.ts';
 import { formatDate, formatInstant, getToday } from '../../formats/calendar.ts';
 import { formatRupees } from '../../formats/money.ts';
 import { formatBatchName } from '../catalogue/batches.ts';
@@ -14,11 +14,8 @@ interface UnpaidEnrolment {
 }
 
 /** Open holds first, and then balances by due date. */
-export async function listPaymentActions(
-  scope: DatabaseScope,
-  userId: string,
-): Promise<ActionItem[]> {
-  const enrolments = await scope.database
+export async function listPaymentActions(context: Context, userId: string): Promise<ActionItem[]> {
+  const enrolments = await context.database
     .selectFrom('enrolments')
     .innerJoin('batches', 'batches.id', 'enrolments.batchId')
     .innerJoin('courses', 'courses.id', 'batches.courseId')
@@ -26,14 +23,14 @@ export async function listPaymentActions(
     .where('userId', '=', userId)
     .where('balance', '>', 0)
     .where('batches.status', '<>', 'cancelled')
-    .where((eb) => eb('holdExpiresAt', 'is', null).or('holdExpiresAt', '>', scope.clock.now()))
+    .where((eb) => eb('holdExpiresAt', 'is', null).or('holdExpiresAt', '>', context.clock.now()))
     .orderBy('holdExpiresAt')
     .orderBy('startDate')
     .execute();
-  return enrolments.map((enrolment) => toActionItem(enrolment, getToday(scope.clock)));
+  return enrolments.map((enrolment) => toActionItem(context, enrolment));
 }
 
-function toActionItem(enrolment: UnpaidEnrolment, today: string): ActionItem {
+function toActionItem(context: Context, enrolment: UnpaidEnrolment): ActionItem {
   const { id, balance, holdExpiresAt, startDate } = enrolment;
   const title = formatBatchName(enrolment);
   if (holdExpiresAt) {
@@ -47,7 +44,7 @@ function toActionItem(enrolment: UnpaidEnrolment, today: string): ActionItem {
     };
   }
   const dueDate = getBalanceDueDate(startDate);
-  const isOverdue = today > dueDate;
+  const isOverdue = getToday(context.clock) > dueDate;
   return {
     id,
     title,
@@ -55,7 +52,7 @@ function toActionItem(enrolment: UnpaidEnrolment, today: string): ActionItem {
       ? { label: 'Overdue', tone: 'error' }
       : { label: 'Balance due', tone: 'warning' },
     reason: `${formatRupees(balance)} ${isOverdue ? 'was' : 'is'} due by ${formatDate(dueDate)}.`,
-    buttonLabel: 'Pay balance',
+    buttonLabel: context.paymentGateway ? 'Pay balance' : 'How to pay',
     link: `/enrolments/${id}/pay`,
   };
 }
