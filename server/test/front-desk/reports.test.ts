@@ -1,7 +1,7 @@
 import readExcelFile from 'read-excel-file/node';
 import { beforeEach, expect, it } from 'vitest';
 import { createPaidBooking, postWithKey } from '../support/booking.ts';
-import { createAdmin, createBatch, createStudent } from '../support/factories.ts';
+import { createAdmin, createBatch, createCourse, createStudent } from '../support/factories.ts';
 import { createCashBooking, requestCancellation, requestVoid } from '../support/front-desk.ts';
 import { listRows } from '../support/rows.ts';
 import { clock } from '../support/test-server.ts';
@@ -99,4 +99,16 @@ it('exports the roster with mobile numbers as text', async () => {
   expect(await readExportedCells(`/admin/batches/${batch.id}/roster/export`)).toContain(
     '+919123456789',
   );
+});
+
+it('flags missing documents on the roster', async () => {
+  const course = await createCourse({ requiredDocTypes: ['passport'] });
+  const { enrolment } = await createPaidBooking(
+    await createStudent(),
+    await createBatch({ courseId: course.id }),
+  );
+
+  expect(
+    (await admin.api.get(`/admin/batches/${enrolment.batchId}/roster`)).body.entries,
+  ).toMatchObject([{ missingDocuments: ['Passport'] }]);
 });

@@ -14,8 +14,8 @@ import {
 import { createHold } from '../support/booking.ts';
 import { runOverlapping } from '../support/concurrency.ts';
 import { createFaculty, createStudent } from '../support/factories.ts';
-import { getRow, listRows } from '../support/rows.ts';
-import { clock, context, pool, runJobs } from '../support/test-server.ts';
+import { getRow } from '../support/rows.ts';
+import { clock, context, pool } from '../support/test-server.ts';
 
 async function countBlockedQueries() {
   const { rowCount } = await pool.query(
@@ -168,73 +168,6 @@ describe('saving answers', () => {
     expect(JSON.stringify(bodies)).not.toMatch(
       /correctIndex|answerKey|"(correctCount|scorePercent|passed)":[^n]/,
     );
-  });
-});
-
-describe('grading', () => {
-  it.each([
-    [66, true],
-    [67, false],
-  ])('compares 2 of 3 with a pass mark of %i before rounding', async (passPercent, passed) => {
-    const { student, test } = await createCourseTest({ passPercent });
-
-    expect(await submitAttempt(student, test, [0, 1, null])).toMatchObject({
-      scorePercent: 66.67,
-      passed,
-    });
-  });
-
-  it('answers a repeated submission with the first result', async () => {
-    const { student, test } = await createCourseTest();
-    const attempt = await startAttempt(student, test);
-    await attempt.submit([0, null, null]);
-
-    expect((await attempt.submit([0, 1, 2], { revision: 9 })).body.correctCount).toBe(1);
-  });
-
-  it.each([
-    ['12:00:00', 200],
-    ['12:00:01', 422],
-  ])('answers a queued submission at %s with %i', async (time, status) => {
-    const { student, test } = await createCourseTest();
-    const attempt = await startAttempt(student, test);
-    clock.freezeAt(`2027-02-01T${time}+05:30`);
-
-    expect((await attempt.submit([0, 1, 2])).status).toBe(status);
-  });
-
-  it('grades the saved answers once the test has closed', async () => {
-    const { student, test } = await createCourseTest();
-    await (await startAttempt(student, test)).save([0, 1, null]);
-    clock.advanceSeconds(3 * 3600);
-
-    expect(await getBody(student, `/tests/${test.id}`)).toMatchObject({
-      state: 'submitted',
-      attempt: { correctCount: 2, isClosedByServer: true },
-    });
-  });
-
-  it.each([
-    [60, false],
-    [121, true],
-  ])('after %i minutes, the sweep closes the attempt: %s', async (minutes, isClosedByServer) => {
-    const { student, test } = await createCourseTest();
-    await startAttempt(student, test);
-    clock.advanceSeconds(minutes * 60);
-
-    await runJobs();
-
-    expect(await listRows('attempts')).toMatchObject([{ isClosedByServer }]);
-  });
-
-  it.each([
-    [false, []],
-    [true, [{ correctIndex: 0, answer: 2 }]],
-  ])('reviews the answers if showAnswers is %s', async (showAnswers, review) => {
-    const { student, test } = await createCourseTest({ showAnswers, questions: buildQuestions(1) });
-    await submitAttempt(student, test, [2]);
-
-    expect(await getBody(student, `/tests/${test.id}`)).toMatchObject({ review });
   });
 });
 

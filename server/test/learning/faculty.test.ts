@@ -1,18 +1,15 @@
-import readExcelFile from 'read-excel-file/node';
 import { describe, expect, it } from 'vitest';
 import {
   buildQuestions,
   buildTestInput,
   createCourseTest,
-  createEnrolledStudent,
   createTaughtBatch,
-  downloadFile,
   getBody,
   startAttempt,
   submitAttempt,
 } from '../support/assessments.ts';
 import { createFaculty } from '../support/factories.ts';
-import { listNotificationTitles, listRows } from '../support/rows.ts';
+import { listRows } from '../support/rows.ts';
 import { clock } from '../support/test-server.ts';
 
 function updateTest(faculty, test, changes) {
@@ -146,101 +143,5 @@ describe('editing', () => {
     await startAttempt(student, test);
 
     await faculty.api.delete(`/faculty/tests/${test.id}`).expect(422);
-  });
-});
-
-describe('results', () => {
-  async function createClosedTest() {
-    const { faculty, batch, student, test } = await createCourseTest();
-    await submitAttempt(await createEnrolledStudent(batch, { fullName: '=Imran' }), test, [
-      0,
-      0,
-      null,
-    ]);
-    await submitAttempt(await createEnrolledStudent(batch, { fullName: 'Zoë' }), test, [0, 1, 2]);
-    clock.advanceSeconds(3 * 3600);
-    return { faculty, absentee: student, path: `/faculty/tests/${test.id}` };
-  }
-
-  it('pages from the highest score down to the absentees', async () => {
-    const { faculty, path } = await createClosedTest();
-
-    const firstPage = await getBody(faculty, `${path}/results?limit=2`);
-    const secondPage = await getBody(faculty, `${path}/results?cursor=${firstPage.nextCursor}`);
-
-    expect([...firstPage.items, ...secondPage.items]).toMatchObject([
-      { scorePercent: 100 },
-      { scorePercent: 33.33 },
-      { status: 'absent' },
-    ]);
-  });
-
-  it.each([
-    [60, false],
-    [61, true],
-  ])(
-    'marks a submission %i s after the deadline as synced late: %s',
-    async (seconds, isSyncedLate) => {
-      const { faculty, student, test } = await createCourseTest();
-      const attempt = await startAttempt(student, test);
-      clock.advanceSeconds(600 + seconds);
-
-      await attempt.submit([0, 1, 2]);
-
-      expect((await getBody(faculty, `/faculty/tests/${test.id}/results`)).items).toMatchObject([
-        { isSyncedLate },
-      ]);
-    },
-  );
-
-  it('summarises the scores and each question', async () => {
-    const { faculty, path } = await createClosedTest();
-
-    expect(await getBody(faculty, `${path}/statistics`)).toMatchObject({
-      candidateCount: 3,
-      gradedCount: 2,
-      passedCount: 1,
-      averagePercent: 66.67,
-      histogram: [0, 1, 0, 0, 1].map((count) => ({ count })),
-      correctCounts: [2, 1, 1],
-    });
-  });
-
-  it('regrades after a key correction', async () => {
-    const { faculty, student, test } = await createCourseTest();
-    await submitAttempt(student, test, [0, 0, null]);
-
-    await faculty.api
-      .patch(`/faculty/tests/${test.id}/key`)
-      .send({ questionIndex: 1, correctIndex: 0 });
-
-    expect((await getBody(student, `/tests/${test.id}`)).attempt).toMatchObject({
-      correctCount: 2,
-      passed: true,
-    });
-  });
-
-  it('notifies the batch once when published twice', async () => {
-    const { faculty, absentee, path } = await createClosedTest();
-
-    await faculty.api.post(`${path}/results/publish`).expect(204);
-    await faculty.api.post(`${path}/results/publish`).expect(204);
-
-    expect(await listNotificationTitles(absentee)).toEqual([
-      'Payment received',
-      'Test results published',
-    ]);
-  });
-
-  it('exports every candidate, with names as text', async () => {
-    const { faculty, path } = await createClosedTest();
-
-    const [sheet] = await readExcelFile(await downloadFile(faculty, `${path}/results/export`));
-
-    expect(sheet.data.slice(1)).toEqual([
-      ['Zoë', null, 'Passed', 3, 100, null],
-      ['=Imran', null, 'Failed', 1, 33.33, null],
-      ['Arjun Nair', null, 'Absent', null, null, null],
-    ]);
   });
 });

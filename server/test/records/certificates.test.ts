@@ -2,6 +2,7 @@ import { describe, expect, it } from 'vitest';
 import { createHold, createPaidBooking } from '../support/booking.ts';
 import { runOverlapping } from '../support/concurrency.ts';
 import { createAdmin, createBatch, createFaculty, createStudent } from '../support/factories.ts';
+import { createCashBooking, requestCancellation, requestVoid } from '../support/front-desk.ts';
 import {
   attachCertificate,
   changeStatus,
@@ -160,4 +161,21 @@ it.each([
   await attachCertificate(user, enrolment).expect(403);
 
   expect(await listRows('certificates')).toMatchObject([{ status: 'issued', fileKey: null }]);
+});
+
+describe('an issued certificate', () => {
+  it.each([
+    ['void', (admin, enrolment) => requestVoid(admin, enrolment.latestPayment)],
+    ['cancellation', requestCancellation],
+  ])('blocks a %s', async (_name, requestChange) => {
+    const admin = await createAdmin();
+    const enrolment = await createCashBooking(
+      admin,
+      await createStudent(),
+      await createBatch({ startDate: '2027-01-04' }),
+    );
+    await changeStatus(admin, enrolment, 'issued').expect(204);
+
+    expect((await requestChange(admin, enrolment)).body.code).toBe('certificate_issued');
+  });
 });

@@ -64,7 +64,8 @@ describe('the checklist', () => {
 
     await createPaidBooking(student, await createBatchRequiring(['bst_certificate']));
 
-    const labels = await listMissingDocumentLabels(context, [student.id], ['bst_certificate']);
+    const { courseId } = await createBatchRequiring(['bst_certificate']);
+    const labels = await listMissingDocumentLabels(context, [student.id], courseId);
     expect(labels.get(student.id)).toEqual([]);
     expect((await getChecklist()).filter((item) => item.isRequired)).toEqual([]);
   });
@@ -111,9 +112,10 @@ describe('the checklist', () => {
   });
 
   it('lists the missing documents of several users', async () => {
+    const { courseId } = await createBatchRequiring(['passport']);
     await uploadDocument(student, { type: 'passport' });
 
-    const labels = await listMissingDocumentLabels(context, [student.id, admin.id], ['passport']);
+    const labels = await listMissingDocumentLabels(context, [student.id, admin.id], courseId);
 
     expect(Object.fromEntries(labels)).toEqual({ [student.id]: [], [admin.id]: ['Passport'] });
   });
