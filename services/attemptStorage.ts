@@ -4,6 +4,13 @@ import { loadJson, saveJson } from './jsonStorage';
 
 // The paper is written once and the progress at every tap, so each has its own key.
 
+// Android cannot read back a row over 2 MB, and a question takes up to 15 KB.
+const QUESTIONS_PER_ROW = 100;
+
+const questionsSchema = z.array(
+  z.object({ questionIndex: z.int(), text: z.string(), options: z.array(z.string()) }),
+);
+
 const paperSchema = z.object({
   attemptId: z.string(),
   userId: z.string(),
@@ -11,9 +18,6 @@ const paperSchema = z.object({
   title: z.string(),
   deadlineAt: z.string(),
   acceptsUntil: z.string(),
-  questions: z.array(
-    z.object({ questionIndex: z.int(), text: z.string(), options: z.array(z.string()) }),
-  ),
 });
 
 const progressSchema = z.object({
@@ -28,7 +32,10 @@ const progressSchema = z.object({
   clock: z.object({ serverTime: z.number(), wallTime: z.number(), uptime: z.number() }),
 });
 
-export type AttemptPaper = z.infer<typeof paperSchema>;
+type PaperDetails = z.infer<typeof paperSchema>;
+type Questions = z.infer<typeof questionsSchema>;
+
+export type AttemptPaper = PaperDetails & { questions: Questions };
 export type AttemptProgress = z.infer<typeof progressSchema>;
 
 /** An attempt that the server has not yet confirmed as final. */
@@ -38,14 +45,37 @@ export interface LocalAttempt {
 }
 
 function buildKey(
-  part: keyof LocalAttempt,
+  part: 'paper' | 'questions' | 'progress',
   { userId, attemptId }: Pick<AttemptPaper, 'userId' | 'attemptId'>,
 ): string {
   return `attempt-${part}:${userId}:${attemptId}`;
 }
 
-export function savePaper(paper: AttemptPaper): Promise<void> {
-  return saveJson(buildKey('paper', paper), paper);
+function listQuestionKeys(paper: PaperDetails, questionCount: number): string[] {
+  return Array.from(
+    { length: Math.ceil(questionCount / QUESTIONS_PER_ROW) },
+    (_, rowIndex) => `${buildKey('questions', paper)}:${rowIndex}`,
+  );
+}
+
+export async function savePaper({ questions, ...paper }: AttemptPaper): Promise<void> {
+  const questionWrites = listQuestionKeys(paper, questions.length).map((key, rowIndex) => {
+    const offset = rowIndex * QUESTIONS_PER_ROW;
+    return saveJson(key, questions.slice(offset, offset + QUESTIONS_PER_ROW));
+  });
+  await Promise.all([...questionWrites, saveJson(buildKey('paper', paper), paper)]);
+}
+
+/** Undefined unless all of them can be read. */
+async function loadQuestions(
+  paper: PaperDetails,
+  questionCount: number,
+): Promise<Questions | undefined> {
+  const rows = await Promise.all(
+    listQuestionKeys(paper, questionCount).map((key) => loadJson(key, questionsSchema)),
+  );
+  const questions = rows.flatMap((row) => row ?? []);
+  return questions.length === questionCount ? questions : undefined;
 }
 
 export function saveProgress({ paper, progress }: LocalAttempt): Promise<void> {
@@ -53,7 +83,11 @@ export function saveProgress({ paper, progress }: LocalAttempt): Promise<void> {
 }
 
 export function deleteStoredAttempt(paper: AttemptPaper): Promise<void> {
-  return AsyncStorage.multiRemove([buildKey('paper', paper), buildKey('progress', paper)]);
+  return AsyncStorage.multiRemove([
+    buildKey('paper', paper),
+    buildKey('progress', paper),
+    ...listQuestionKeys(paper, paper.questions.length),
+  ]);
 }
 
 export async function loadAttempts(userId: string): Promise<LocalAttempt[]> {
@@ -63,8 +97,9 @@ export async function loadAttempts(userId: string): Promise<LocalAttempt[]> {
   for (const paperKey of paperKeys) {
     const paper = await loadJson(paperKey, paperSchema);
     const progress = paper && (await loadJson(buildKey('progress', paper), progressSchema));
-    if (paper && progress) {
-      attempts.push({ paper, progress });
+    const questions = paper && progress && (await loadQuestions(paper, progress.answers.length));
+    if (paper && progress && questions) {
+      attempts.push({ paper: { ...paper, questions }, progress });
     }
   }
   return attempts;

@@ -4,6 +4,7 @@ import { advanceTime, pressButton, pressControl } from '@/dev/testing/actions';
 import { backend } from '@/dev/testing/backend';
 import { buildEnrolment } from '@/dev/testing/fixtures/booking';
 import { buildCourseSummary } from '@/dev/testing/fixtures/catalogue';
+import { buildAttempt, buildStudentTest } from '@/dev/testing/fixtures/learning';
 import { buildPage } from '@/dev/testing/fixtures/page';
 import { buildChecklistItem, buildDocument, buildPickedFile } from '@/dev/testing/fixtures/records';
 import { buildAdmin, buildUser } from '@/dev/testing/fixtures/users';
@@ -96,5 +97,40 @@ describe('a query cache of over 2 MB', () => {
     await restartApp('/profile', device);
 
     expect(await screen.findByText('Advanced Fire Fighting')).toBeOnTheScreen();
+  });
+});
+
+describe('an attempt whose questions take over 2 MB', () => {
+  async function startLargeAttempt() {
+    const questions = Array.from({ length: 450 }, (_, questionIndex) => ({
+      questionIndex,
+      text: 'क'.repeat(2000),
+      options: ['Water', 'Foam'],
+    }));
+    backend.setResponse('getTest', buildStudentTest());
+    backend.setResponse(
+      'startAttempt',
+      buildAttempt({ questions, answers: questions.map(() => null) }),
+    );
+    const device = await renderApp('/tests/test-1', { user: buildUser() });
+    await pressButton('Start');
+    return device;
+  }
+
+  it('is stored in rows that Android can read', async () => {
+    await startLargeAttempt();
+
+    const rows = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+
+    expect(Math.max(...rows.map(([, text]) => Buffer.byteLength(text)))).toBeLessThan(2_000_000);
+  });
+
+  it('resumes offline after a restart', async () => {
+    const device = await startLargeAttempt();
+    device.setOnline(false);
+
+    await restartApp('/tests/test-1', device);
+
+    expect(await screen.findByText('Question 1 of 450')).toBeOnTheScreen();
   });
 });
