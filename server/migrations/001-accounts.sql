@@ -41,6 +41,8 @@ CREATE UNIQUE INDEX users_sign_in_mobile ON users (mobile) WHERE mobile_status <
 CREATE UNIQUE INDEX users_sign_in_email ON users (email) WHERE email_status <> 'unverified';
 CREATE INDEX users_staff ON users (role) WHERE role <> 'student';
 CREATE INDEX users_referred_by ON users (referred_by) WHERE referred_by IS NOT NULL;
+-- Counts the audience of a broadcast without reading the table.
+CREATE INDEX users_recipients ON users (accepts_offers, dob) WHERE erased_at IS NULL;
 
 CREATE TABLE sessions (
   id uuid PRIMARY KEY DEFAULT generate_id(),
@@ -84,6 +86,8 @@ CREATE TABLE audit_events (
 );
 CREATE INDEX audit_events_time ON audit_events (created_at, id);
 CREATE INDEX audit_events_subject ON audit_events (subject_user_id, created_at, id);
+-- An action is `entity.verb`, and the audit log filters by entity.
+CREATE INDEX audit_events_entity ON audit_events (split_part(action, '.', 1), created_at, id);
 
 CREATE TYPE notification_topic AS ENUM ('batch', 'result', 'offer', 'general');
 

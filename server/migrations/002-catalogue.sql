@@ -78,6 +78,11 @@ CREATE TABLE batches (
 );
 CREATE INDEX batches_course ON batches (course_id, start_date);
 CREATE INDEX batches_start ON batches (start_date, id);
+-- The catalogue reads each course's lowest fee and next start date from the head of these.
+CREATE INDEX batches_listed_by_fee ON batches (course_id, fee, start_date)
+  WHERE status IN ('open', 'full');
+CREATE INDEX batches_listed_by_start ON batches (course_id, start_date)
+  WHERE status IN ('open', 'full');
 
 CREATE TABLE batch_faculty (
   batch_id uuid NOT NULL REFERENCES batches,

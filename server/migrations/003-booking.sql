@@ -29,6 +29,9 @@ CREATE UNIQUE INDEX enrolments_one_active ON enrolments (batch_id, user_id)
   WHERE status <> 'cancelled';
 CREATE INDEX enrolments_user ON enrolments (user_id, created_at, id);
 CREATE INDEX enrolments_holds ON enrolments (hold_expires_at) WHERE status = 'held';
+-- Serves the balance reminders and the count of overdue balances.
+CREATE INDEX enrolments_owing_by_batch ON enrolments (batch_id)
+  WHERE status IN ('confirmed', 'part_paid');
 
 CREATE TYPE payment_purpose AS ENUM ('course', 'balance', 'membership', 'olympiad');
 CREATE TYPE payment_status AS ENUM ('created', 'succeeded', 'failed');

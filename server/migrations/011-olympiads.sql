@@ -9,6 +9,8 @@ CREATE TABLE olympiads (
 ALTER TABLE payments
   ADD COLUMN olympiad_id uuid REFERENCES olympiads,
   ADD CONSTRAINT payments_olympiad CHECK ((purpose = 'olympiad') = (olympiad_id IS NOT NULL));
+-- Serves the foreign-key check when an edition is deleted.
+CREATE INDEX payments_by_olympiad ON payments (olympiad_id) WHERE olympiad_id IS NOT NULL;
 
 CREATE TABLE olympiad_entries (
   id uuid PRIMARY KEY DEFAULT generate_id(),

@@ -22,8 +22,6 @@ ALTER TABLE enrolments
   -- The cancellation share on the day of a transfer, below which a later one cannot fall.
   ADD COLUMN min_charge_percent integer NOT NULL DEFAULT 0,
   ADD COLUMN cancellation_charge integer CHECK (cancellation_charge >= 0);
-CREATE INDEX enrolments_with_balance ON enrolments (batch_id)
-  WHERE status IN ('confirmed', 'part_paid');
 
 ALTER TABLE payments
   ADD COLUMN reference text,
