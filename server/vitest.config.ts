@@ -4,6 +4,9 @@ export default defineConfig({
   test: {
     include: ['test/**/*.test.ts'],
     globalSetup: 'test/support/global-setup.ts',
+    setupFiles: 'test/support/setup.ts',
+    // Loading the server again for every file would take as long as the tests.
+    isolate: false,
     reporters: 'dot',
     testTimeout: 60_000,
     hookTimeout: 60_000,

@@ -67,6 +67,16 @@ export async function cloneDatabase(
   );
 }
 
+/** The databases whose names are that of `templateUrl` with a suffix. */
+export async function listCloneUrls(templateUrl: string): Promise<string[]> {
+  const prefix = pg.escapeLiteral(`${getDatabaseName(templateUrl)}_`);
+  const { rows } = await runMaintenanceQuery(
+    templateUrl,
+    `select datname from pg_database where starts_with(datname, ${prefix})`,
+  );
+  return rows.map((row) => replaceDatabaseName(templateUrl, row.datname));
+}
+
 /** Creates the database if it is missing, and migrates it. */
 export async function prepareDatabase(url: string): Promise<void> {
   const name = getDatabaseName(url);

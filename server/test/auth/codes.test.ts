@@ -1,4 +1,5 @@
-import { randomInt } from 'node:crypto';
+import crypto from 'node:crypto';
+import { syncBuiltinESMExports } from 'node:module';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { startSmtpReceiver } from '../../dev/fakes/smtp-receiver.ts';
 import { createSmtpMailSender } from '../../src/adapters/mail-sender.ts';
@@ -8,11 +9,6 @@ import { listRows } from '../support/rows.ts';
 import { receiveCode, verifyCode } from '../support/sign-in.ts';
 import { api, clock, context, outbox } from '../support/test-server.ts';
 
-vi.mock('node:crypto', async (importOriginal) => {
-  const crypto = await importOriginal();
-  return { ...crypto, randomInt: vi.fn(crypto.randomInt) };
-});
-
 const contact = 'arjun@example.com';
 
 function requestCode(requestedContact = contact) {
@@ -20,7 +16,8 @@ function requestCode(requestedContact = contact) {
 }
 
 function receiveFixedCode(number) {
-  randomInt.mockReturnValueOnce(number);
+  vi.spyOn(crypto, 'randomInt').mockReturnValueOnce(number);
+  syncBuiltinESMExports();
   return receiveCode(contact);
 }
 

@@ -1,11 +1,10 @@
-// Importing this file gives a test file its own database and server, reset before each test.
+// Each Vitest worker has one database and server, which setup.ts resets before each test.
 import { once } from 'node:events';
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
+import { rm } from 'node:fs/promises';
 import path from 'node:path';
 import supertest from 'supertest';
-import { afterAll, beforeEach, inject } from 'vitest';
-import { cloneDatabase, dropDatabase } from '../../dev/databases.ts';
+import { inject } from 'vitest';
+import { cloneDatabase } from '../../dev/databases.ts';
 import { AdjustableClock } from '../../dev/fakes/adjustable-clock.ts';
 import { FakeGateway, gatewayFaultsSchema } from '../../dev/fakes/fake-gateway.ts';
 import { GatewayLedger } from '../../dev/fakes/gateway-ledger.ts';
@@ -31,7 +30,7 @@ export const { database, pool } = connectDatabase(databaseUrl, logger);
 export const clock = new AdjustableClock();
 export const outbox = new Outbox();
 export const gateway = new FakeGateway(new GatewayLedger(pool), clock);
-export const storageDirectory = await mkdtemp(path.join(tmpdir(), 'fairlead-test-'));
+export const storageDirectory = path.join(inject('temporaryDirectory'), String(process.pid));
 
 const adapters = {
   mailSender: outbox.mailSender,
@@ -82,18 +81,3 @@ export async function runJobs() {
     throw new Error(`Jobs failed: ${JSON.stringify(rows)}`);
   }
 }
-
-beforeEach(async ({ onTestFailed }) => {
-  await resetServer();
-  onTestFailed(() =>
-    console.error(logLines.filter((line) => line.includes('"level":50')).join('')),
-  );
-});
-
-afterAll(async () => {
-  server.close();
-  server.closeAllConnections();
-  await pool.end();
-  await dropDatabase(databaseUrl);
-  await rm(storageDirectory, { recursive: true, force: true });
-});
