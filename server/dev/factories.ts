@@ -2,8 +2,8 @@ import type { Insertable, Selectable } from 'kysely';
 import { randomBytes, randomUUID } from 'node:crypto';
 import type { Courses } from '../src/database/generated/tables.ts';
 import { runInTransaction, type DatabaseScope } from '../src/database/transaction.ts';
-import { changeCoinBalance } from '../src/modules/coins/coins.ts';
 import { createSession } from '../src/modules/auth/sessions.ts';
+import { changeCoinBalance } from '../src/modules/coins/coins.ts';
 import { createUser, type NewUser } from '../src/modules/users/create-user.ts';
 import type { User } from '../src/modules/users/users.ts';
 

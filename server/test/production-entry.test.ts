@@ -10,7 +10,7 @@ import { createAdmin, createBatch, createStudent } from './support/factories.ts'
 import { createCashBooking } from './support/front-desk.ts';
 import { requestUpload } from './support/records.ts';
 import { PROFILE } from './support/sign-in.ts';
-import { databaseUrl, outbox, storageDirectory, clock } from './support/test-server.ts';
+import { clock, databaseUrl, outbox, storageDirectory } from './support/test-server.ts';
 
 function spawnServer(settings) {
   const env = {

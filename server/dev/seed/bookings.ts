@@ -1,4 +1,6 @@
-import { min, subDays, subHours } from 'date-fns';
+import { min } from 'date-fns/min';
+import { subDays } from 'date-fns/subDays';
+import { subHours } from 'date-fns/subHours';
 import { randomUUID } from 'node:crypto';
 import type { TransactionScope } from '../../src/database/transaction.ts';
 import { getStartOfDate } from '../../src/formats/calendar.ts';

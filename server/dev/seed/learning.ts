@@ -1,5 +1,6 @@
 import { parse } from 'csv-parse/sync';
-import { addDays, addMinutes } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { addMinutes } from 'date-fns/addMinutes';
 import { readFile } from 'node:fs/promises';
 import type { Context } from '../../src/context.ts';
 import { runInTransaction, type DatabaseScope } from '../../src/database/transaction.ts';

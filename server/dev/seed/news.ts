@@ -1,4 +1,4 @@
-import { addDays } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
 import type { TransactionScope } from '../../src/database/transaction.ts';
 import { addDaysToDate, getToday } from '../../src/formats/calendar.ts';
 import { enqueueBroadcast } from '../../src/modules/broadcasts/broadcasts.ts';

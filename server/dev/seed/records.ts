@@ -1,4 +1,4 @@
-import { subDays } from 'date-fns';
+import { subDays } from 'date-fns/subDays';
 import { Readable } from 'node:stream';
 import type { Context } from '../../src/context.ts';
 import { runInTransaction } from '../../src/database/transaction.ts';

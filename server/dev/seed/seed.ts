@@ -3,11 +3,11 @@ import { runInTransaction } from '../../src/database/transaction.ts';
 import { seedBatches } from './batches.ts';
 import { seedBookings } from './bookings.ts';
 import { seedCourses } from './courses.ts';
+import { seedFrontDesk } from './front-desk.ts';
 import { seedInstitute } from './institute.ts';
+import { seedLearning } from './learning.ts';
 import { seedNews } from './news.ts';
 import { seedRecords } from './records.ts';
-import { seedLearning } from './learning.ts';
-import { seedFrontDesk } from './front-desk.ts';
 import { seedUsers } from './users.ts';
 
 /** Fills a database that has no users with a sample institute, dated relative to today. */

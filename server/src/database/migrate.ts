@@ -1,6 +1,6 @@
-import { readdir, readFile } from 'node:fs/promises';
 import { runMigrations } from 'graphile-worker';
 import { Migrator, sql, type Migration } from 'kysely';
+import { readdir, readFile } from 'node:fs/promises';
 import type { DatabaseConnection } from './connection.ts';
 
 const MIGRATIONS_DIRECTORY = new URL('../../migrations/', import.meta.url);

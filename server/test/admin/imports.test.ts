@@ -1,7 +1,7 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 import { writeSpreadsheet } from '../../src/spreadsheets/write-spreadsheet.ts';
-import { runOverlapping } from '../support/concurrency.ts';
 import { runCli } from '../support/cli.ts';
+import { runOverlapping } from '../support/concurrency.ts';
 import { createAdmin, createCourse, createStudent } from '../support/factories.ts';
 import { listNotificationTitles, listRows } from '../support/rows.ts';
 

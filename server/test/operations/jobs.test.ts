@@ -1,9 +1,9 @@
 import { once } from 'node:events';
 import { expect, it, onTestFinished, vi } from 'vitest';
 import {
+  deleteFailedSweeps,
   recordHeartbeat,
   recoverAbandonedJobs,
-  deleteFailedSweeps,
 } from '../../src/jobs/heartbeat.ts';
 import { JobSupervisor } from '../../src/jobs/supervisor.ts';
 import { createProxiedServer } from '../support/proxied-server.ts';

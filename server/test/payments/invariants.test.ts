@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
-import { findInvariantViolations } from '../../src/modules/invariants/check-invariants.ts';
 import { seedEmptyDatabase } from '../../dev/seed/seed.ts';
+import { findInvariantViolations } from '../../src/modules/invariants/check-invariants.ts';
 import { createPaidBooking } from '../support/booking.ts';
 import { runCli } from '../support/cli.ts';
 import { createAdmin, createBatch, createStudent } from '../support/factories.ts';

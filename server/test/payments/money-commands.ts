@@ -1,5 +1,4 @@
 import { postWithKey, requestHold, requestPayment } from '../support/booking.ts';
-import { clock, database, gateway, runJobs } from '../support/test-server.ts';
 import {
   joinWaitlist,
   leaveWaitlist,
@@ -9,6 +8,7 @@ import {
   requestTransfer,
   requestVoid,
 } from '../support/front-desk.ts';
+import { clock, database, gateway, runJobs } from '../support/test-server.ts';
 
 function pickItem(items, index) {
   return items[index % items.length];

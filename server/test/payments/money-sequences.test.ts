@@ -3,8 +3,8 @@ import { expect, it } from 'vitest';
 import { findInvariantViolations } from '../../src/modules/invariants/check-invariants.ts';
 import { createAdmin, createBatch, createCourse, createStudent } from '../support/factories.ts';
 import {
-  context,
   clock,
+  context,
   gateway,
   logLines,
   pool,

@@ -4,7 +4,8 @@ import { findInvariantViolations } from '../../src/modules/invariants/check-inva
 import { postWithKey } from '../support/booking.ts';
 import { runOverlapping } from '../support/concurrency.ts';
 import { completeDeletion, createOpenRefund, requestDeletion } from '../support/deletion.ts';
-import { createBatch, createAdmin, createStudent } from '../support/factories.ts';
+import { createAdmin, createBatch, createStudent } from '../support/factories.ts';
+import { requestCancellation, requestOfficeBooking } from '../support/front-desk.ts';
 import { readPdfText } from '../support/pdf.ts';
 import {
   attachCertificate,
@@ -19,7 +20,6 @@ import { listRows } from '../support/rows.ts';
 import { receiveCode, signUp } from '../support/sign-in.ts';
 import { context, runJobs } from '../support/test-server.ts';
 import { findTraces } from '../support/traces.ts';
-import { requestCancellation, requestOfficeBooking } from '../support/front-desk.ts';
 
 const IDENTITY = {
   fullName: 'Ishaan Thottathil',

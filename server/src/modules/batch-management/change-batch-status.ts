@@ -7,10 +7,10 @@ import { recordAuditEvent } from '../audit/record-audit-event.ts';
 import { formatBatchName, lockBatch, type Batch } from '../catalogue/batches.ts';
 import { setPaidAmount } from '../enrolments/apply-payment.ts';
 import { getEnrolment } from '../enrolments/enrolments.ts';
+import { offerFreeSeats } from '../enrolments/seats.ts';
 import { lockUser } from '../users/users.ts';
 import { deriveBookingStatus, listAllowedActions } from './batch-state.ts';
 import type { BatchAction } from './schemas.ts';
-import { offerFreeSeats } from '../enrolments/seats.ts';
 
 interface Transition {
   getStatus: (batch: Batch) => BatchStatus;

@@ -4,6 +4,7 @@ import { countDaysBetween, getToday } from '../../formats/calendar.ts';
 import { assertOwnerOrAdmin } from '../auth/ownership.ts';
 import type { SessionUser } from '../auth/sessions.ts';
 import { getBatch, type Batch } from '../catalogue/batches.ts';
+import { assertCertificateNotIssued } from '../certificates/issued-guard.ts';
 import { getStudentChangeRights } from '../enrolments/change-rules.ts';
 import { getEnrolment, SEAT_TAKEN_STATUSES, type Enrolment } from '../enrolments/enrolments.ts';
 import {
@@ -11,7 +12,6 @@ import {
   type CancellationPolicy,
 } from '../institute/cancellation-policy.ts';
 import { lockUserAndReferrer, type User } from '../users/users.ts';
-import { assertCertificateNotIssued } from '../certificates/issued-guard.ts';
 
 export interface ChangeRequest {
   actor: SessionUser;

@@ -2,8 +2,8 @@ import { z } from 'zod';
 import { dateSchema, idSchema, instantSchema, paiseSchema } from '../../http/schemas.ts';
 import { batchSchema } from '../catalogue/schemas.ts';
 import { enrolmentSchema } from '../enrolments/schemas.ts';
-import { paymentSchema } from '../payments/schemas.ts';
 import { cancellationPolicySchema } from '../institute/cancellation-policy.ts';
+import { paymentSchema } from '../payments/schemas.ts';
 
 export const quoteSchema = z
   .object({

@@ -1,18 +1,18 @@
 import { sql, type RawBuilder } from 'kysely';
+import type { CancelReason } from '../../database/generated/tables.ts';
 import {
   runInTransaction,
   type DatabaseScope,
   type TransactionScope,
 } from '../../database/transaction.ts';
-import type { CancelReason } from '../../database/generated/tables.ts';
 import { BusinessRuleError } from '../../errors.ts';
 import { isExpiredHold, isExpiredOffer } from '../catalogue/batch-views.ts';
 import { changeCoinBalance } from '../coins/coins.ts';
 import { lockUser } from '../users/users.ts';
+import type { UserBatch } from '../waitlist/waitlist-entries.ts';
 import { getEnrolment, getOwnEnrolment, updateEnrolment, type Enrolment } from './enrolments.ts';
 import { releaseSeat } from './seats.ts';
 import { expireOffers } from './waitlist-changes.ts';
-import type { UserBatch } from '../waitlist/waitlist-entries.ts';
 
 /** Cancels an active enrolment, returns its coins and frees its seat. Needs the user's lock. */
 export async function markEnrolmentCancelled(

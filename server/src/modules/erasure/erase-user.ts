@@ -1,14 +1,14 @@
 import type { Context } from '../../context.ts';
+import { acquireAdvisoryLock } from '../../database/advisory-lock.ts';
 import { runInTransaction } from '../../database/transaction.ts';
 import { BusinessRuleError } from '../../errors.ts';
 import { hashWithKey } from '../../hashing.ts';
 import { recordAuditEvent } from '../audit/record-audit-event.ts';
 import { expireHolds } from '../enrolments/release-holds.ts';
+import { setUserRole } from '../users/staff-roles.ts';
 import { lockUser } from '../users/users.ts';
 import { listBlockers } from './blockers.ts';
 import { ERASURE_STEPS } from './erasure-steps.ts';
-import { acquireAdvisoryLock } from '../../database/advisory-lock.ts';
-import { setUserRole } from '../users/staff-roles.ts';
 
 /** Completes a deletion request. Repeating it changes nothing. */
 export async function eraseUser(context: Context, userId: string, adminId: string): Promise<void> {

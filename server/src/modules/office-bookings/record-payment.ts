@@ -3,11 +3,11 @@ import { getBatch } from '../catalogue/batches.ts';
 import { createEnrolmentPayment } from '../enrolments/enrolment-payments.ts';
 import { getOwnEnrolment } from '../enrolments/enrolments.ts';
 import { createMembershipPayment } from '../memberships/purchase-membership.ts';
+import { createOlympiadPayment } from '../olympiads/entries.ts';
 import type { NewPayment, Payment } from '../payments/payments.ts';
 import { settlePayment } from '../settlement/settle-payment.ts';
 import { lockUserAndReferrer } from '../users/users.ts';
 import type { OfficePaymentInput } from './schemas.ts';
-import { createOlympiadPayment } from '../olympiads/entries.ts';
 
 /** Settles money taken at the counter by the same path, and in the same receipt series, as online. */
 export async function recordOfficePayment(

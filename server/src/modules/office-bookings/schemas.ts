@@ -6,12 +6,12 @@ import {
   idSchema,
   paiseSchema,
 } from '../../http/schemas.ts';
+import { certificateSchema } from '../certificates/schemas.ts';
+import { checklistItemSchema } from '../documents/schemas.ts';
 import { enrolmentSchema } from '../enrolments/schemas.ts';
 import { officeMethodSchema, paymentSchema } from '../payments/schemas.ts';
 import { emailSchema, phoneNumberSchema } from '../users/contacts.ts';
 import { cdcNoSchema, fullNameSchema, indosNoSchema, userSchema } from '../users/schemas.ts';
-import { certificateSchema } from '../certificates/schemas.ts';
-import { checklistItemSchema } from '../documents/schemas.ts';
 
 const contactStatusSchema = z
   .enum(['unverified', 'office_entered', 'verified'])

@@ -1,13 +1,13 @@
 import type { DatabaseScope } from '../../database/transaction.ts';
 import { formatBatchName, selectBatches } from '../catalogue/batches.ts';
+import { listUserCertificates } from '../certificates/certificates.ts';
+import { getDocumentChecklist } from '../documents/checklist.ts';
 import { listEnrolments } from '../enrolments/enrolment-views.ts';
 import { expireHolds } from '../enrolments/release-holds.ts';
 import { listReceipts } from '../payments/payment-views.ts';
 import { isMember } from '../users/member-discount.ts';
 import { getUser, type User } from '../users/users.ts';
 import type { StudentRecord, StudentView } from './schemas.ts';
-import { listUserCertificates } from '../certificates/certificates.ts';
-import { getDocumentChecklist } from '../documents/checklist.ts';
 
 // More than a whole career's courses.
 const ALL_RECORDS = { limit: 1000 };

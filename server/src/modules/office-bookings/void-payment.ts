@@ -6,16 +6,16 @@ import {
 import { BusinessRuleError } from '../../errors.ts';
 import { formatRupees } from '../../formats/money.ts';
 import { recordAuditEvent } from '../audit/record-audit-event.ts';
+import { assertCertificateNotIssued } from '../certificates/issued-guard.ts';
 import { takeBackReferralReward } from '../coins/referral-reward.ts';
 import { setPaidAmount } from '../enrolments/apply-payment.ts';
 import { getEnrolment, updateEnrolment } from '../enrolments/enrolments.ts';
 import { reverseMembershipPayment } from '../memberships/purchase-membership.ts';
 import { notifyUser } from '../notifications/create-notification.ts';
+import { removeOlympiadEntry } from '../olympiads/entries.ts';
 import { updateMonthlyCollection } from '../payments/monthly-collections.ts';
 import { getPayment, type Payment } from '../payments/payments.ts';
 import { lockUserAndReferrer, type User } from '../users/users.ts';
-import { assertCertificateNotIssued } from '../certificates/issued-guard.ts';
-import { removeOlympiadEntry } from '../olympiads/entries.ts';
 
 interface VoidRequest {
   actorId: string;

@@ -3,8 +3,8 @@ import type { Insertable, Selectable } from 'kysely';
 import type { Payments } from '../../database/generated/tables.ts';
 import type { DatabaseScope, TransactionScope } from '../../database/transaction.ts';
 import { NotFoundError } from '../../errors.ts';
-import type { SessionUser } from '../auth/sessions.ts';
 import { assertOwnerOrAdmin } from '../auth/ownership.ts';
+import type { SessionUser } from '../auth/sessions.ts';
 
 const FIRST_CHECK_DELAY_MINUTES = 1;
 

@@ -1,8 +1,8 @@
 import type { Sweep } from '../../jobs/task.ts';
 import { expireHolds } from '../enrolments/release-holds.ts';
+import { expireOffers } from '../enrolments/waitlist-changes.ts';
 import { syncProcessingRefunds } from '../payments/pay-refund.ts';
 import { reconcileDuePayments } from './reconcile-payments.ts';
-import { expireOffers } from '../enrolments/waitlist-changes.ts';
 
 export const settlementSweeps: Sweep[] = [
   { name: 'reconcile_payments', schedule: 'everyMinute', run: reconcileDuePayments },
