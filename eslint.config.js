@@ -26,6 +26,13 @@ const RESTRICTED_PROPERTIES = [
   'fromAsync',
 ].map((property) => ({ property, message: HERMES_MESSAGE }));
 
+const IMPORT_ORDER = {
+  groups: [['builtin', 'external'], 'internal', 'parent', ['sibling', 'index']],
+  pathGroups: [{ pattern: '@/**', group: 'internal' }],
+  pathGroupsExcludedImportTypes: [],
+  alphabetize: { order: 'asc', caseInsensitive: true },
+};
+
 const layerRules = LAYERS.slice(1).map((layer, index) => {
   const upwardImports = {
     regex: `^(@|\\.\\.)(/\\.\\.)*/(${LAYERS.slice(0, index + 1).join('|')})/(?!api/generated$)`,
@@ -54,6 +61,7 @@ module.exports = defineConfig([
       'import/namespace': 'off',
       'import/no-named-as-default': 'off',
       'import/no-named-as-default-member': 'off',
+      'import/order': ['error', IMPORT_ORDER],
       '@typescript-eslint/no-explicit-any': 'error',
       '@typescript-eslint/no-non-null-assertion': 'error',
       'max-params': ['error', 5],

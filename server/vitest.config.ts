@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
@@ -7,6 +8,8 @@ export default defineConfig({
     setupFiles: 'test/support/setup.ts',
     // Loading the server again for every file would take as long as the tests.
     isolate: false,
+    // Each worker has its own pool, and PostgreSQL allows 100 connections by default.
+    maxWorkers: Math.min(availableParallelism(), 4),
     reporters: 'dot',
     testTimeout: 60_000,
     hookTimeout: 60_000,

@@ -1,20 +1,16 @@
 import { create } from 'zustand';
 import type { CheckoutChoices } from '@/utils/checkoutTotals';
 
-export const DEFAULT_CHECKOUT_CHOICES: CheckoutChoices = { coinsUsed: 0, paymentOption: 'full' };
-
 interface CheckoutState {
+  /** What Checkout reopens with, as after "Book again". */
   choicesByBatchId: Record<string, CheckoutChoices>;
 }
 
 export const useCheckoutStore = create<CheckoutState>(() => ({ choicesByBatchId: {} }));
 
-export function updateCheckoutChoices(batchId: string, changes: Partial<CheckoutChoices>): void {
+export function saveCheckoutChoices(batchId: string, choices: CheckoutChoices): void {
   useCheckoutStore.setState(({ choicesByBatchId }) => ({
-    choicesByBatchId: {
-      ...choicesByBatchId,
-      [batchId]: { ...DEFAULT_CHECKOUT_CHOICES, ...choicesByBatchId[batchId], ...changes },
-    },
+    choicesByBatchId: { ...choicesByBatchId, [batchId]: choices },
   }));
 }
 

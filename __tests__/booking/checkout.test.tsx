@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { advanceTime, pressButton, pressControl } from '@/dev/testing/actions';
 import { backend } from '@/dev/testing/backend';
 import {
@@ -43,6 +44,15 @@ it.each([
     expect(screen.getByLabelText(`Amount due: ${amountDue}`)).toBeOnTheScreen();
   },
 );
+
+it('reopens with the choices that were made before', async () => {
+  await openCheckout({ grossFee: 1_000_000, minPayment: 300_000 });
+  await pressControl('radio', /Minimum/);
+
+  act(() => router.replace('/checkout/batch-1'));
+
+  expect(await screen.findByLabelText('Amount due: ₹3,000')).toBeOnTheScreen();
+});
 
 it('sends the coins and the price that the slider shows', async () => {
   await openCheckout({ grossFee: 1_000_000, coinBalance: 800, maxCoins: 800 });

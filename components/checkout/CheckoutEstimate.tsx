@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { FormProvider } from 'react-hook-form';
 import { View } from 'react-native';
 import { BatchSummaryRow } from '@/components/catalogue/BatchSummaryRow';
 import { SeatsBadge } from '@/components/catalogue/SeatsBadge';
@@ -9,6 +10,7 @@ import { Badge } from '@/components/ui/Badge';
 import { Notice } from '@/components/ui/Notice';
 import { Section } from '@/components/ui/Section';
 import type { BookSeatMutation } from '@/hooks/booking/useCheckout';
+import { useCheckoutForm } from '@/hooks/booking/useCheckoutForm';
 import type { Quote } from '@/services/api/generated';
 import { CancellationPolicyCard } from './CancellationPolicyCard';
 import { CheckoutFooter } from './CheckoutFooter';
@@ -22,6 +24,7 @@ export function CheckoutEstimate({
   quote: Quote;
   booking: BookSeatMutation;
 }): ReactNode {
+  const form = useCheckoutForm(quote.batch.id);
   if (quote.activeEnrolment) {
     return (
       <ScrollBody>
@@ -31,7 +34,7 @@ export function CheckoutEstimate({
     );
   }
   return (
-    <>
+    <FormProvider {...form}>
       <ScrollBody>
         <View className="gap-2">
           <BatchSummaryRow batch={quote.batch}>
@@ -55,6 +58,6 @@ export function CheckoutEstimate({
         )}
       </ScrollBody>
       <CheckoutFooter quote={quote} booking={booking} />
-    </>
+    </FormProvider>
   );
 }

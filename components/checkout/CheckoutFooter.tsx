@@ -1,12 +1,15 @@
 import type { ReactNode } from 'react';
+import { useFormContext } from 'react-hook-form';
 import { OnlineButton } from '@/components/form/OnlineButton';
 import { PayAtOffice } from '@/components/institute/PayAtOffice';
 import { Footer } from '@/components/ui/Footer';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { ValueRow } from '@/components/ui/ValueRow';
-import { useCheckoutTotals, type BookSeatMutation } from '@/hooks/booking/useCheckout';
+import type { BookSeatMutation } from '@/hooks/booking/useCheckout';
+import { useCheckoutTotals } from '@/hooks/booking/useCheckoutForm';
 import type { Quote } from '@/services/api/generated';
+import type { CheckoutChoices } from '@/utils/checkoutTotals';
 import { formatRupees } from '@/utils/money';
 
 export function CheckoutFooter({
@@ -17,8 +20,11 @@ export function CheckoutFooter({
   booking: BookSeatMutation;
 }): ReactNode {
   const { coinsUsed, paymentOption, netFee, amountDue } = useCheckoutTotals(quote);
+  const { handleSubmit } = useFormContext<CheckoutChoices>();
   const { id: batchId, status } = quote.batch;
-
+  const submitBooking = handleSubmit(() =>
+    booking.mutate({ batchId, coinsUsed, paymentOption, expectedNetFee: netFee }),
+  );
   const hasOffer = status === 'full' && quote.offerExpiresAt !== null;
 
   if (status !== 'open' && !hasOffer) {
@@ -48,9 +54,7 @@ export function CheckoutFooter({
         busyLabel="Holding your seat"
         isBusy={booking.isPending}
         error={booking.error}
-        onPress={() =>
-          booking.mutate({ batchId, coinsUsed, paymentOption, expectedNetFee: netFee })
-        }
+        onPress={() => void submitBooking()}
       />
       {amountDue > 0 && (
         <Text variant="caption" className="text-center">

@@ -1,13 +1,15 @@
 import type { ReactNode } from 'react';
+import { useFormContext } from 'react-hook-form';
 import { FeeBreakdown } from '@/components/enrolments/FeeBreakdown';
 import { Card } from '@/components/ui/Card';
-import { useCheckoutTotals } from '@/hooks/booking/useCheckout';
+import { useCheckoutTotals } from '@/hooks/booking/useCheckoutForm';
 import type { Quote } from '@/services/api/generated';
-import { updateCheckoutChoices } from '@/store/checkoutStore';
+import type { CheckoutChoices } from '@/utils/checkoutTotals';
 import { CoinSlider } from './CoinSlider';
 
 export function FeeEstimateCard({ quote }: { quote: Quote }): ReactNode {
   const { coinsUsed, netFee } = useCheckoutTotals(quote);
+  const { setValue } = useFormContext<CheckoutChoices>();
   return (
     <Card rule="top" className="gap-3">
       {/* Above the breakdown, whose Coins row would otherwise push it away mid-drag. */}
@@ -16,7 +18,7 @@ export function FeeEstimateCard({ quote }: { quote: Quote }): ReactNode {
           value={coinsUsed}
           maxCoins={quote.maxCoins}
           coinBalance={quote.coinBalance}
-          onChange={(value) => updateCheckoutChoices(quote.batch.id, { coinsUsed: value })}
+          onChange={(value) => setValue('coinsUsed', value)}
         />
       )}
       <FeeBreakdown fee={{ ...quote, coinsUsed, netFee, transferCharges: 0 }} />

@@ -2,9 +2,7 @@ import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { bookSeat, type Booking, type BookingInput, type Quote } from '@/services/api/generated';
 import { getQuoteOptions } from '@/services/api/generated/@tanstack/react-query.gen';
-import { DEFAULT_CHECKOUT_CHOICES, useCheckoutStore } from '@/store/checkoutStore';
 import { showToast } from '@/store/toastStore';
-import { calculateCheckoutTotals, type CheckoutTotals } from '@/utils/checkoutTotals';
 import { useIdempotentMutation } from '../useIdempotentMutation';
 import { SEAT_REFRESH_INTERVAL_MS, useScreenQuery } from '../useScreenQuery';
 import { useOpenPayment } from './usePayments';
@@ -14,12 +12,6 @@ export function useQuote(batchId: string): UseQueryResult<Quote> {
     ...getQuoteOptions({ path: { batchId } }),
     refetchInterval: SEAT_REFRESH_INTERVAL_MS,
   });
-}
-
-/** Only the components that call this re-render when the coin slider moves. */
-export function useCheckoutTotals(quote: Quote): CheckoutTotals {
-  const choices = useCheckoutStore((state) => state.choicesByBatchId[quote.batch.id]);
-  return calculateCheckoutTotals(quote, choices ?? DEFAULT_CHECKOUT_CHOICES);
 }
 
 export type BookSeatMutation = UseMutationResult<Booking, Error, BookingInput>;
