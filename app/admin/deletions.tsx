@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { DeletionQueue } from '@/components/privacy/DeletionQueue';
 import { FlowScreen } from '@/components/navigation/FlowScreen';
+import { DeletionQueue } from '@/components/privacy/DeletionQueue';
 
 export default function DeletionsScreen(): ReactNode {
   return (

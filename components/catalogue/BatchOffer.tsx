@@ -6,14 +6,14 @@ import { Card } from '@/components/ui/Card';
 import { DateTile } from '@/components/ui/DateTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
+import { JoinWaitlistButton } from '@/components/waitlist/JoinWaitlistButton';
+import { WaitlistStatus } from '@/components/waitlist/WaitlistStatus';
 import { useIsSignedIn } from '@/hooks/account/useCurrentUser';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import type { Batch, Enrolment, WaitlistEntry } from '@/services/api/generated';
 import { formatDate, formatDateRange } from '@/utils/dates';
 import { formatRupees } from '@/utils/money';
 import { SeatsBadge } from './SeatsBadge';
-import { JoinWaitlistButton } from '@/components/waitlist/JoinWaitlistButton';
-import { WaitlistStatus } from '@/components/waitlist/WaitlistStatus';
 
 interface BatchOfferProps {
   batch: Batch;

@@ -3,16 +3,16 @@ import { z } from 'zod';
 import { BatchSummaryRow } from '@/components/catalogue/BatchSummaryRow';
 import { FormBody } from '@/components/form/FormBody';
 import { RupeeField } from '@/components/form/TextField';
+import { ScrollBody } from '@/components/navigation/ScrollBody';
 import { Card } from '@/components/ui/Card';
 import { ValueRow } from '@/components/ui/ValueRow';
 import { usePayEnrolment } from '@/hooks/booking/usePayments';
 import { useApiForm } from '@/hooks/useApiForm';
+import { useCapabilities } from '@/hooks/useInstitute';
 import type { Enrolment } from '@/services/api/generated';
 import { rupeesSchema } from '@/utils/fieldSchemas';
 import { formatRupees, toRupeeInput } from '@/utils/money';
 import { BalanceNotice } from './BalanceNotice';
-import { ScrollBody } from '@/components/navigation/ScrollBody';
-import { useCapabilities } from '@/hooks/useInstitute';
 import { EnrolmentCard } from './EnrolmentCard';
 
 const schema = z.object({ amount: rupeesSchema });

@@ -4,13 +4,13 @@ import { BatchSummaryRow } from '@/components/catalogue/BatchSummaryRow';
 import { RefundNotices } from '@/components/refunds/RefundNotices';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
+import { Notice } from '@/components/ui/Notice';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { ENROLMENT_STATUS_LABELS } from '@/constants/paymentLabels';
 import type { Enrolment } from '@/services/api/generated';
 import { BalanceNotice } from './BalanceNotice';
-import { NextPaymentButton } from './NextPaymentButton';
 import { ChangeButtons } from './ChangeButtons';
-import { Notice } from '@/components/ui/Notice';
+import { NextPaymentButton } from './NextPaymentButton';
 
 interface EnrolmentCardProps {
   enrolment: Enrolment;

@@ -1,12 +1,12 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useFormState, type FieldValues } from 'react-hook-form';
 import { ScrollBody } from '@/components/navigation/ScrollBody';
+import type { ButtonProps } from '@/components/ui/Button';
 import { Footer } from '@/components/ui/Footer';
 import { Text } from '@/components/ui/Text';
 import type { ApiForm } from '@/hooks/useApiForm';
 import { DiscardGuard } from './DiscardGuard';
 import { OnlineButton } from './OnlineButton';
-import type { ButtonProps } from '@/components/ui/Button';
 
 interface FormBodyProps<Fields extends FieldValues, Values> extends PropsWithChildren {
   form: ApiForm<Fields, Values>;

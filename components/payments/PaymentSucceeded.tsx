@@ -1,20 +1,20 @@
 import { router } from 'expo-router';
+import Ban from 'lucide-react-native/icons/ban';
 import Check from 'lucide-react-native/icons/check';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { BalanceNotice } from '@/components/enrolments/BalanceNotice';
 import { ScrollBody } from '@/components/navigation/ScrollBody';
+import { PushPermissionNotice } from '@/components/notifications/PushPermissionNotice';
 import { RefundNotices } from '@/components/refunds/RefundNotices';
 import { Button } from '@/components/ui/Button';
 import { Footer } from '@/components/ui/Footer';
 import { Outcome, type OutcomeProps } from '@/components/ui/Outcome';
 import { REFUND_REASON_LABELS } from '@/constants/paymentLabels';
+import type { PaymentResult } from '@/services/api/generated';
 import { PaymentSummary, type PaymentResultProps } from './PaymentSummary';
 import { describePurchase, openReceipt } from './purchases';
-import Ban from 'lucide-react-native/icons/ban';
-import type { PaymentResult } from '@/services/api/generated';
-import { PushPermissionNotice } from '@/components/notifications/PushPermissionNotice';
 
 function describeOutcome(payment: PaymentResult): OutcomeProps {
   const [refund] = payment.refunds;

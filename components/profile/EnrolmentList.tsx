@@ -3,8 +3,8 @@ import Anchor from 'lucide-react-native/icons/anchor';
 import type { ReactElement, ReactNode } from 'react';
 import { EnrolmentCard } from '@/components/enrolments/EnrolmentCard';
 import { QueryList } from '@/components/query/QueryList';
-import { useEnrolments } from '@/hooks/booking/useEnrolments';
 import { WaitlistCards } from '@/components/waitlist/WaitlistCards';
+import { useEnrolments } from '@/hooks/booking/useEnrolments';
 
 export function EnrolmentList({ header }: { header: ReactElement }): ReactNode {
   return (

@@ -2,8 +2,8 @@ import type { LucideIcon } from 'lucide-react-native';
 import { useState, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { twMerge } from 'tailwind-merge';
-import { Glyph } from './Glyph';
 import { usePalette } from '@/hooks/usePalette';
+import { Glyph } from './Glyph';
 
 export interface InputProps extends TextInputProps {
   ref?: Ref<TextInput>;

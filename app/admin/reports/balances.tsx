@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
 import type { ReactNode } from 'react';
+import { SpreadsheetButton } from '@/components/files/SpreadsheetButton';
 import { FlowScreen } from '@/components/navigation/FlowScreen';
 import { QueryList } from '@/components/query/QueryList';
-import { SpreadsheetButton } from '@/components/files/SpreadsheetButton';
 import { Badge } from '@/components/ui/Badge';
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';

@@ -1,9 +1,9 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { SpreadsheetButton } from '@/components/files/SpreadsheetButton';
 import { DateInput } from '@/components/form/DateInput';
 import { FlowScreen } from '@/components/navigation/FlowScreen';
 import { CollectionList } from '@/components/reports/CollectionList';
-import { SpreadsheetButton } from '@/components/files/SpreadsheetButton';
 import { getToday } from '@/utils/dates';
 
 export default function CollectionReportScreen(): ReactNode {

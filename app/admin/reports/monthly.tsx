@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
+import { SpreadsheetButton } from '@/components/files/SpreadsheetButton';
 import { FlowScreen } from '@/components/navigation/FlowScreen';
 import { ScrollBody } from '@/components/navigation/ScrollBody';
 import { QueryView } from '@/components/query/QueryView';
 import { BarRow } from '@/components/reports/BarRow';
-import { SpreadsheetButton } from '@/components/files/SpreadsheetButton';
 import { Card } from '@/components/ui/Card';
 import { useMonthlyCollection } from '@/hooks/reports/useReports';
 import { formatDate } from '@/utils/dates';

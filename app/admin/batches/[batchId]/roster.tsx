@@ -1,8 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
+import { SpreadsheetButton } from '@/components/files/SpreadsheetButton';
 import { RosterList } from '@/components/front-desk/RosterList';
 import { FlowScreen } from '@/components/navigation/FlowScreen';
-import { SpreadsheetButton } from '@/components/files/SpreadsheetButton';
 import { useRoster } from '@/hooks/front-desk/useRoster';
 
 export default function RosterScreen(): ReactNode {
