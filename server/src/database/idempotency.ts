@@ -10,7 +10,7 @@ export interface IdempotencyKey {
   requestHash: string;
 }
 
-interface IdempotentResult<Resource> {
+export interface IdempotentResult<Resource> {
   resourceId: string;
   /** Undefined for a repeated request. */
   created?: Resource;

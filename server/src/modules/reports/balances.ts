@@ -1,9 +1,13 @@
-import { type SelectQueryBuilder } from 'kysely';
+import { sql, type SelectQueryBuilder } from 'kysely';
 import type { DB } from '../../database/generated/tables.ts';
 import { fetchPage, type Page, type PageQuery } from '../../database/paging.ts';
 import type { DatabaseScope } from '../../database/transaction.ts';
 import { isPastDueDate, selectEnrolmentsWithBalance } from '../enrolments/balances.ts';
 import type { BalanceLine } from './schemas.ts';
+
+// IS TRUE makes this one hashed lookup, where a join would probe each long-settled batch.
+const IS_BATCH_OWED = sql<boolean>`(batches.id in (
+  select batch_id from enrolments where status in ('confirmed', 'part_paid'))) is true`;
 
 function selectBalances(
   scope: DatabaseScope,
@@ -21,7 +25,7 @@ export function listBalances(
   pageQuery: PageQuery,
 ): Promise<Page<BalanceLine>> {
   return fetchPage(
-    selectBalances(scope),
+    selectBalances(scope).where(IS_BATCH_OWED),
     { columns: ['startDate', 'batches.id', 'enrolments.id'], direction: 'asc' },
     pageQuery,
   );

@@ -55,6 +55,6 @@ export function orderQuestions<Content>(
     if (!question) {
       throw new Error(`questionOrder of attempt ${id} has the unknown index ${questionIndex}`);
     }
-    return { ...question, questionIndex };
+    return { questionIndex, ...question };
   });
 }
