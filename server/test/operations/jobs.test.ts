@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { expect, it, onTestFinished, vi } from 'vitest';
+import { beforeEach, expect, it, onTestFinished, vi } from 'vitest';
 import {
   deleteFailedSweeps,
   recordHeartbeat,
@@ -10,6 +10,12 @@ import { createProxiedServer } from '../support/proxied-server.ts';
 import { context, logLines, pool } from '../support/test-server.ts';
 
 const POLL_OPTIONS = { timeout: 30_000 };
+
+// graphile-worker reports each failed fetch with console.trace, and not to its logger.
+beforeEach(() => {
+  const trace = vi.spyOn(console, 'trace').mockReturnValue();
+  return () => trace.mockRestore();
+});
 
 async function addRemovalJob(key) {
   await pool.query("select graphile_worker.add_job('remove_files', $1)", [{ keys: [key] }]);
