@@ -12,6 +12,8 @@ export class MatrixInspector extends ScreenInspector {
     await this.checkScreen(name);
     for (const viewport of [SMALL_VIEWPORT, LARGE_VIEWPORT]) {
       await page.setViewportSize(viewport);
+      // The preview misses a theme change that arrives while a screen renders for its new size.
+      await this.waitUntilLoaded();
       for (const colorScheme of ['dark', 'light']) {
         await page.emulateMedia({ colorScheme });
         const appearance = `${colorScheme}-${viewport.width}`;
